@@ -1,0 +1,2 @@
+// Metro turns a font file into an asset number.
+module.exports = 1;
