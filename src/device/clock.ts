@@ -1,0 +1,3 @@
+import type { Clock } from '../core/dates/clock';
+
+export const clock: Clock = { now: () => new Date() };
