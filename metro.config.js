@@ -1,11 +1,9 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const expoFolder = path.dirname(require.resolve('expo/package.json'));
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // expo-font imports expo-asset without depending on it, and npm nests that under expo.
+  resolver: { nodeModulesPaths: [path.join(expoFolder, 'node_modules')] },
+});
