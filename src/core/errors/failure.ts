@@ -7,6 +7,10 @@ const FAILURES = {
     'The file could not be written',
     'Nothing was changed. Try again.',
   ],
+  saveFailed: [
+    'The change could not be saved',
+    'Your records are as they were. Check that this phone has free space.',
+  ],
   readFailed: [
     'The file could not be read',
     'Check that it is downloaded to this phone, then try again.',
