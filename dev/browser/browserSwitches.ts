@@ -1,0 +1,3 @@
+import { createSwitches } from '../switches';
+
+export const switches = createSwitches(localStorage);

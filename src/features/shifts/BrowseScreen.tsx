@@ -1,0 +1,62 @@
+import { memo, type ReactNode } from 'react';
+import type { Day } from '../../core/dates/day';
+import { Chip } from '../../ui/components/Chip';
+import { FloatingButton } from '../../ui/components/FloatingButton';
+import { Screen } from '../../ui/components/Screen';
+import { useTheme } from '../../ui/theme';
+import { FLOATING_BUTTON_SIZE, space, type ColorName } from '../../ui/tokens';
+import { useStackNavigation } from '../routes';
+
+/** Padding at the end of a list, so that its last row can scroll clear of the floating buttons. */
+export const FLOATING_CLEARANCE = FLOATING_BUTTON_SIZE + space.xl;
+
+interface Props {
+  top?: ColorName;
+  awayFromToday: boolean;
+  /** Called with null to return to today. */
+  onShow(day: Day | null): void;
+  children: ReactNode;
+}
+
+const AddShiftButton = memo(function AddShiftButton(): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <FloatingButton
+      icon="plus"
+      label="Add shift"
+      onPress={() => navigation.navigate('ShiftEditor', {})}
+    />
+  );
+});
+
+const TodayButton = memo(function TodayButton({
+  onShow,
+}: Pick<Props, 'onShow'>): ReactNode {
+  return (
+    <Chip
+      label="Today"
+      icon="calendar-today"
+      tone="gold"
+      onPress={() => onShow(null)}
+      style={useTheme().lifted}
+    />
+  );
+});
+
+/** The frame of Home and Calendar: Add shift, and the way back to today, both under the thumb. */
+export function BrowseScreen({
+  top,
+  awayFromToday,
+  onShow,
+  children,
+}: Props): ReactNode {
+  return (
+    <Screen
+      top={top}
+      floatingLeft={awayFromToday && <TodayButton onShow={onShow} />}
+      floatingRight={<AddShiftButton />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { Book } from '../core/book/book';
+import type { StackRoutes } from '../features/routes';
+import { ShiftEditorScreen } from '../screens/editor/ShiftEditorScreen';
+import { JobEditorScreen } from '../screens/jobs/JobEditorScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { useStores } from '../stores/stores';
+import { useReduceMotion, useTheme } from '../ui/theme';
+import { ScreenBoundary } from './ScreenBoundary';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+type Stage = 'recovery' | 'onboarding' | 'main';
+
+const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
+  <ScreenBoundary>{children}</ScreenBoundary>
+);
+
+function reopenDraft({ draft }: Book): InitialState | undefined {
+  return draft
+    ? {
+        routes: [
+          { name: 'Tabs' },
+          { name: 'ShiftEditor', params: { shiftId: draft.id } },
+        ],
+      }
+    : undefined;
+}
+
+function StageNavigation({ stage }: { stage: Stage }): ReactNode {
+  const { bookStore } = useStores();
+  const { dark, colors } = useTheme();
+  const [initialState] = useState(() => reopenDraft(bookStore.getState().book));
+  const theme = useMemo(
+    (): Theme => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [dark, colors],
+  );
+  const animation = useReduceMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={screenLayout}
+      >
+        {stage === 'recovery' && (
+          <Stack.Screen name="Recovery" component={RecoveryScreen} />
+        )}
+        {stage === 'onboarding' && (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        {stage === 'main' && (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+            <Stack.Screen name="Jobs" component={JobsScreen} />
+            <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function AppNavigation(): ReactNode {
+  const stage = useStore(useStores().bookStore, ({ phase, book }): Stage => {
+    if (phase === 'unreadable') return 'recovery';
+    return book.install.onboarded ? 'main' : 'onboarding';
+  });
+  // Each stage starts with a history of its own, so Back never leads into a finished one.
+  return <StageNavigation key={stage} stage={stage} />;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { holds } from '../../core/dates/period';
+import { BrowseScreen } from '../../features/shifts/BrowseScreen';
+import { ShiftList } from '../../features/shifts/ShiftList';
+import { useStores, useToday, useView } from '../../stores/stores';
+import { Hero } from '../../ui/components/Hero';
+import { SwipeArea } from '../../ui/components/SwipeArea';
+import { layout } from '../../ui/layout';
+import { space } from '../../ui/tokens';
+import { HomeBar } from './components/HomeBar';
+import { NoShifts } from './components/NoShifts';
+import { PeriodNet } from './components/PeriodNet';
+import { TotalsCard } from './components/TotalsCard';
+import { UsualShiftRow } from './components/UsualShiftRow';
+import { usePeriod } from './hooks/usePeriod';
+
+export function HomeScreen(): ReactNode {
+  const { viewStore } = useStores();
+  const { period, totals, comparison, groups } = usePeriod();
+  const current = holds(period, useToday());
+  const holdsWorkingDay = useView(view => holds(period, view.workingDay));
+  const header = (
+    <SwipeArea onStep={viewStore.stepHome}>
+      <Hero>
+        <HomeBar />
+        <PeriodNet period={period} net={totals.net} comparison={comparison} />
+      </Hero>
+      <View style={[layout.column, styles.cards]}>
+        <TotalsCard totals={totals} />
+        {(current || holdsWorkingDay) && <UsualShiftRow />}
+        {totals.count === 0 && <NoShifts unit={period.unit} />}
+      </View>
+    </SwipeArea>
+  );
+  return (
+    <BrowseScreen
+      top="hero"
+      awayFromToday={!current}
+      onShow={viewStore.showOnHome}
+    >
+      <ShiftList groups={groups} header={header} />
+    </BrowseScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.sm, paddingTop: space.md },
+});

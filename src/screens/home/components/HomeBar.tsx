@@ -1,0 +1,51 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DayUnit } from '../../../core/dates/day';
+import { useJobFilter } from '../../../features/jobs/useJobFilter';
+import { useStores, useView } from '../../../stores/stores';
+import { AppText } from '../../../ui/components/AppText';
+import type { Option } from '../../../ui/components/choice';
+import { Segmented } from '../../../ui/components/Segmented';
+import { Select } from '../../../ui/components/Select';
+import { useTheme } from '../../../ui/theme';
+
+const UNITS: Option<DayUnit>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+];
+
+export const HomeBar = memo(function HomeBar(): ReactNode {
+  const { viewStore } = useStores();
+  const unit = useView(view => view.unit);
+  const largeText = useTheme().fontScale > 1.15;
+  return (
+    <>
+      <View style={[styles.bar, largeText && styles.wrapping]}>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="heroText"
+          style={styles.name}
+        >
+          Apronbook
+        </AppText>
+        <Select {...useJobFilter()} tone="hero" />
+      </View>
+      <Segmented
+        tone="hero"
+        label="Period"
+        options={UNITS}
+        value={unit}
+        onChange={viewStore.setUnit}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  name: { flexGrow: 1, flexShrink: 0 },
+});

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { WeekStartChoice } from '../../features/dates/WeekStartChoice';
+import { JobFields } from '../../features/jobs/JobFields';
+import { useJobForm } from '../../features/jobs/useJobForm';
+import { useStores, useWeekStart } from '../../stores/stores';
+import { AppText } from '../../ui/components/AppText';
+import { Button } from '../../ui/components/Button';
+import { Page } from '../../ui/components/Page';
+import { SectionLabel } from '../../ui/components/SectionLabel';
+import { TextButton } from '../../ui/components/TextButton';
+import { layout } from '../../ui/layout';
+
+export function OnboardingScreen(): ReactNode {
+  const { bookStore } = useStores();
+  const jobForm = useJobForm();
+  const defaultWeekStart = useWeekStart();
+  const [weekStart, setWeekStart] = useState(defaultWeekStart);
+
+  function start(): void {
+    const job = jobForm.submit();
+    if (job) void bookStore.finishOnboarding(job, weekStart);
+  }
+
+  return (
+    <Page
+      hero={
+        <>
+          <View style={layout.spread}>
+            <AppText variant="eyebrow" color="heroGold">
+              Apronbook
+            </AppText>
+            <TextButton
+              label="Skip"
+              color="heroText"
+              onPress={() =>
+                void bookStore.finishOnboarding(null, defaultWeekStart)
+              }
+            />
+          </View>
+          <AppText role="heading" variant="display" color="heroText">
+            Know what every shift paid.
+          </AppText>
+          <AppText color="heroSoft">
+            No account, no sign-in. Works offline.
+          </AppText>
+        </>
+      }
+      footer={
+        <Button
+          label="Get started"
+          disabled={jobForm.blocked}
+          onPress={start}
+        />
+      }
+    >
+      <SectionLabel title="Your first job" />
+      <JobFields {...jobForm} />
+      <WeekStartChoice value={weekStart} onChange={setWeekStart} />
+    </Page>
+  );
+}

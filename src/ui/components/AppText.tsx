@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { fontSizeToFit } from '../textWidth';
+import { useTheme } from '../theme';
+import type { ColorName, TextVariant } from '../tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  tabular?: boolean;
+  /** Shrinks the text to fit this width on one line, for amounts, which are never cut or wrapped. */
+  fitWidth?: number;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  tabular,
+  fitWidth,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const { type, ink } = useTheme();
+  return (
+    <Text
+      {...rest}
+      allowFontScaling={false}
+      style={[
+        type[variant],
+        ink[color],
+        variant === 'eyebrow' && styles.eyebrow,
+        align && styles[align],
+        tabular && styles.tabular,
+        fitWidth !== undefined &&
+          typeof rest.children === 'string' && {
+            fontSize: fontSizeToFit(rest.children, type[variant], fitWidth),
+          },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  eyebrow: { textTransform: 'uppercase', letterSpacing: 0.7 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme';
+
+/** Grey when it is given no colour. */
+export function Dot({ color }: { color: string | undefined }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.dot, { backgroundColor: color ?? colors.soft }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 9, height: 9, borderRadius: 5 },
+});
