@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -6,13 +6,18 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import type { Shift } from '../../core/shifts/shift';
-import { Divider } from '../../ui/components/Divider';
-import { SectionLabel } from '../../ui/components/SectionLabel';
-import { layout } from '../../ui/layout';
-import { useTheme } from '../../ui/theme';
-import { radius, space } from '../../ui/tokens';
 import { FLOATING_CLEARANCE } from './BrowseScreen';
-import { ShiftRow, type ShiftRowStyle } from './ShiftRow';
+import {
+  getVisibleNote,
+  useRowMetrics,
+  type ShiftRowVariant,
+} from './rowMetrics';
+import {
+  BORDER_WIDTH,
+  ShiftListItem,
+  useHeadingHeight,
+  type ShiftListItemProps,
+} from './ShiftListItem';
 
 export interface ShiftGroup {
   title: string;
@@ -20,81 +25,98 @@ export interface ShiftGroup {
   shifts: readonly Shift[];
 }
 
-interface Item {
-  shift: Shift;
-  look: ShiftRowStyle;
-  /** Set on a group's first row, which draws the heading and the card's top. */
-  title?: string;
-  figure?: string;
-  last: boolean;
-}
-
-const Segment = memo(function Segment({
-  shift,
-  look,
-  title,
-  figure,
-  last,
-}: Item): ReactNode {
-  const { fill, stroke } = useTheme();
-  const first = title !== undefined;
-  return (
-    <View style={[layout.column, first && styles.opening]}>
-      {first && <SectionLabel title={title} figure={figure} />}
-      <View
-        style={[
-          styles.segment,
-          fill.card,
-          stroke.line,
-          first && styles.first,
-          last && styles.last,
-        ]}
-      >
-        {!first && <Divider />}
-        <ShiftRow shift={shift} look={look} />
-      </View>
-    </View>
-  );
-});
-
-const renderItem = ({ item }: ListRenderItemInfo<Item>): ReactElement => (
-  <Segment {...item} />
-);
-// Keyed by position, so that stepping to another period rewrites the rows' text instead of rebuilding them.
-const keyOf = (_: Item, index: number): string => String(index);
-
 interface Props {
   groups: readonly ShiftGroup[];
-  look?: ShiftRowStyle;
-  header?: ReactElement;
+  variant?: ShiftRowVariant;
+  header?: ReactNode;
 }
 
-/** Cards of shifts under their headings. Only the rows near the screen are drawn. */
+interface Item extends ShiftListItemProps {
+  /** Distance from the end of the header. */
+  offset: number;
+  height: number;
+}
+
+function useItems(
+  groups: readonly ShiftGroup[],
+  variant: ShiftRowVariant,
+): Item[] {
+  const { baseHeight, noteHeight } = useRowMetrics();
+  const headingHeight = useHeadingHeight();
+  return useMemo(() => {
+    const items: Item[] = [];
+    let offset = 0;
+    for (const { title, figure, shifts } of groups) {
+      for (const shift of shifts) {
+        const isFirst = shift === shifts[0];
+        const isLast = shift === shifts[shifts.length - 1];
+        const height =
+          baseHeight +
+          (isFirst ? headingHeight : 0) +
+          (isLast ? 2 : 1) * BORDER_WIDTH +
+          (getVisibleNote(shift, variant) ? noteHeight : 0);
+        items.push({
+          shift,
+          variant,
+          title: isFirst ? title : undefined,
+          figure: isFirst ? figure : undefined,
+          isLast,
+          offset,
+          height,
+        });
+        offset += height;
+      }
+    }
+    return items;
+  }, [groups, variant, baseHeight, noteHeight, headingHeight]);
+}
+
+function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
+  return (
+    <ShiftListItem
+      shift={item.shift}
+      variant={item.variant}
+      title={item.title}
+      figure={item.figure}
+      isLast={item.isLast}
+    />
+  );
+}
+
+// Keyed by index, so that a period change updates the mounted rows instead of remounting them.
+function getItemKey(_item: Item, index: number): string {
+  return String(index);
+}
+
+/** A virtualized list of shift cards under their headings. */
 export function ShiftList({
   groups,
-  look = 'dated',
+  variant = 'dated',
   header,
 }: Props): ReactNode {
-  const items = useMemo(
-    () =>
-      groups.flatMap(({ title, figure, shifts }) =>
-        shifts.map((shift, index): Item => {
-          const last = index === shifts.length - 1;
-          return index === 0
-            ? { shift, look, last, title, figure }
-            : { shift, look, last };
-        }),
-      ),
-    [groups, look],
-  );
+  const items = useItems(groups, variant);
+  const headerHeight = useRef(0);
   return (
     <FlatList
       data={items}
       renderItem={renderItem}
-      keyExtractor={keyOf}
-      ListHeaderComponent={header}
+      keyExtractor={getItemKey}
+      getItemLayout={(_data, index) => ({
+        index,
+        length: items[index]?.height ?? 0,
+        offset: headerHeight.current + (items[index]?.offset ?? 0),
+      })}
+      ListHeaderComponent={
+        <View
+          onLayout={event => {
+            headerHeight.current = event.nativeEvent.layout.height;
+          }}
+        >
+          {header}
+        </View>
+      }
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
@@ -104,20 +126,4 @@ export function ShiftList({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_CLEARANCE },
-  opening: { paddingTop: space.sm, gap: space.field },
-  segment: {
-    paddingHorizontal: space.md,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-  },
-  first: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-  },
-  last: {
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.lg,
-    borderBottomRightRadius: radius.lg,
-  },
 });

@@ -13,7 +13,6 @@ import {
 import { joinParts } from '../../core/text/text';
 import { useBook, useSymbol, useToday } from '../../stores/stores';
 import { AppText } from '../../ui/components/AppText';
-import { useCardWidth } from '../../ui/components/Card';
 import { Dot } from '../../ui/components/Dot';
 import { Touchable } from '../../ui/components/Touchable';
 import { layout } from '../../ui/layout';
@@ -21,51 +20,65 @@ import { textWidth } from '../../ui/textWidth';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
+import {
+  getVisibleNote,
+  ROW_PADDING,
+  useRowMetrics,
+  type ShiftRowVariant,
+} from './rowMetrics';
 
-/** `day` is for a list of one day, where the date would only repeat; `found` adds the note. */
-export type ShiftRowStyle = 'dated' | 'day' | 'found';
+const MAX_FIGURES_SHARE = 0.45;
 
-const ROOM_FOR_TITLE = 135;
+interface Props {
+  shift: Shift;
+  variant: ShiftRowVariant;
+}
 
+/** Every text is one line, which `useRowMetrics` relies on. */
 export const ShiftRow = memo(function ShiftRow({
   shift,
-  look,
-}: {
-  shift: Shift;
-  look: ShiftRowStyle;
-}): ReactNode {
+  variant,
+}: Props): ReactNode {
   const navigation = useStackNavigation();
-  const { type, fontScale } = useTheme();
+  const { type } = useTheme();
+  const { stacked, contentWidth } = useRowMetrics();
   const symbol = useSymbol();
   const today = useToday();
   const job = useBook(book => findJob(book.jobs, shift.jobId));
+
   const name = job?.name ?? NO_JOB_NAME;
-  const title = look === 'day' ? name : formatDay(shift.date, 'weekday', today);
-  const detail = joinParts(
-    look === 'day'
-      ? [shift.shiftType, describeSpan(shift)]
-      : [name, shift.shiftType, describeHours(shift.hours)],
-  );
-  const note = look === 'dated' ? '' : shift.note;
+  const showsDate = variant !== 'day';
+  const title = showsDate ? formatDay(shift.date, 'weekday', today) : name;
+  const summary = joinParts([
+    shift.shiftType,
+    showsDate ? describeHours(shift.hours) : describeSpan(shift),
+  ]);
+  const detail = joinParts([showsDate && name, summary]);
+  const note = getVisibleNote(shift, variant);
   const net = formatMoney(netOf(shift), symbol);
-  const hourly = perHour(netOf(shift), shift.hours);
-  const stacked =
-    textWidth(net, type.strong) + ROOM_FOR_TITLE * fontScale > useCardWidth();
+  const hourlyNet = perHour(netOf(shift), shift.hours);
+  const figuresWidth = stacked
+    ? contentWidth
+    : contentWidth * MAX_FIGURES_SHARE;
+  const titleWidth = stacked
+    ? contentWidth
+    : contentWidth -
+      space.sm -
+      Math.min(figuresWidth, textWidth(net, type.strong));
 
   const figures = (
-    <View style={!stacked && styles.atEnd}>
-      <AppText variant="strong" tabular>
+    <View style={!stacked && styles.alignEnd}>
+      <AppText variant="strong" tabular fitWidth={figuresWidth}>
         {net}
       </AppText>
-      {hourly !== null && (
-        <AppText
-          variant="caption"
-          color="soft"
-          tabular
-        >{`${formatMoney(hourly, symbol)}/h`}</AppText>
+      {hourlyNet !== null && (
+        <AppText variant="caption" color="soft" tabular fitWidth={figuresWidth}>
+          {`${formatMoney(hourlyNet, symbol)}/h`}
+        </AppText>
       )}
     </View>
   );
+
   return (
     <Touchable
       testID="shift-row"
@@ -75,13 +88,29 @@ export const ShiftRow = memo(function ShiftRow({
     >
       <Dot color={job?.color} />
       <View style={layout.fill}>
-        <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption" color="soft">
-          {detail}
+        <AppText
+          variant="strong"
+          numberOfLines={1}
+          fitWidth={showsDate ? titleWidth : undefined}
+        >
+          {title}
+        </AppText>
+        {stacked && showsDate && (
+          <AppText variant="caption" color="soft" numberOfLines={1}>
+            {name}
+          </AppText>
+        )}
+        <AppText
+          variant="caption"
+          color="soft"
+          numberOfLines={1}
+          fitWidth={stacked ? contentWidth : undefined}
+        >
+          {stacked ? summary : detail}
         </AppText>
         {note ? (
-          <AppText variant="caption" numberOfLines={2}>
-            {note}
+          <AppText variant="caption" numberOfLines={1}>
+            {note.replace(/\s+/g, ' ')}
           </AppText>
         ) : null}
         {stacked && figures}
@@ -96,7 +125,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: 9,
+    paddingVertical: ROW_PADDING,
   },
-  atEnd: { alignItems: 'flex-end' },
+  alignEnd: { alignItems: 'flex-end' },
 });

@@ -38,7 +38,7 @@ export function DayShifts({
       />
       <RowGroup>
         {shifts.map((shift, index) => (
-          <ShiftRow key={index} shift={shift} look="day" />
+          <ShiftRow key={index} shift={shift} variant="day" />
         ))}
         <Touchable
           aria-label={ADD_LABEL}
