@@ -13,8 +13,14 @@ import { ThemeProvider } from '../ui/ThemeProvider';
 import { ToastHost } from '../ui/toast/ToastHost';
 import { startApp } from './lifecycle';
 import { SaveNotice } from './SaveNotice';
+import { TaskProgress } from './TaskProgress';
 
-const NOTICE = <SaveNotice />;
+const NOTICE = (
+  <>
+    <TaskProgress />
+    <SaveNotice />
+  </>
+);
 
 export function App({ services }: { services: Services }): ReactNode {
   const { useFontScale, loadFonts } = services;

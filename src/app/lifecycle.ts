@@ -1,23 +1,33 @@
 import { AppState } from 'react-native';
 import type { Stores } from '../stores/stores';
+import { createSnapshotScheduler } from './snapshotScheduler';
 
-const CLOCK_CHECK_MS = 15_000;
+const CLOCK_POLL_INTERVAL_MS = 15_000;
 
-/** Opens the records and keeps the app in step with the clock. Returns what stops it. */
-export function startApp({ bookStore, viewStore }: Stores): () => void {
-  function resume(): void {
+/** Loads the book and starts background work. Returns the cleanup function. */
+export function startApp(stores: Stores): () => void {
+  const { bookStore, viewStore, exporter } = stores;
+  const snapshotScheduler = createSnapshotScheduler(stores);
+
+  function handleForeground(): void {
     viewStore.readClock();
-    bookStore.flush();
+    snapshotScheduler.handleForeground();
   }
 
-  void bookStore.open();
-  const ticker = setInterval(viewStore.readClock, CLOCK_CHECK_MS);
-  const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') resume();
-    else bookStore.flush();
+  const unsubscribe = bookStore.subscribe(({ phase }, previous) => {
+    if (phase === 'ready' && previous.phase !== 'ready') handleForeground();
   });
+  const clockTimer = setInterval(viewStore.readClock, CLOCK_POLL_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    bookStore.flush();
+    if (state === 'active') handleForeground();
+  });
+  void bookStore.open().then(exporter.deleteOldExports);
+
   return () => {
-    clearInterval(ticker);
-    appState.remove();
+    unsubscribe();
+    clearInterval(clockTimer);
+    appStateSubscription.remove();
+    snapshotScheduler.dispose();
   };
 }

@@ -1,4 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  useNavigation,
+} from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -19,7 +22,11 @@ export type StackRoutes = {
   ShiftEditor: EditorTarget;
   Jobs: undefined;
   JobEditor: { jobId?: string };
+  Backup: undefined;
+  Restore: undefined;
 };
+
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

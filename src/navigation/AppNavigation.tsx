@@ -8,12 +8,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { Book } from '../core/book/book';
-import type { StackRoutes } from '../features/routes';
+import { navigationRef, type StackRoutes } from '../features/routes';
+import { BackupScreen } from '../screens/backup/BackupScreen';
 import { ShiftEditorScreen } from '../screens/editor/ShiftEditorScreen';
 import { JobEditorScreen } from '../screens/jobs/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { useStores } from '../stores/stores';
 import { useReduceMotion, useTheme } from '../ui/theme';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -53,6 +55,7 @@ function StageNavigation({ stage }: { stage: Stage }): ReactNode {
   const animation = useReduceMotion() ? 'none' : 'default';
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       initialState={initialState}
       documentTitle={{ enabled: false }}
@@ -73,8 +76,10 @@ function StageNavigation({ stage }: { stage: Stage }): ReactNode {
             <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
             <Stack.Screen name="Jobs" component={JobsScreen} />
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
           </>
         )}
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,8 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsExportOverdue } from '../features/backup/useIsExportOverdue';
 import type { TabRoutes } from '../features/routes';
 import { AppText } from '../ui/components/AppText';
+import { Dot } from '../ui/components/Dot';
 import { Icon, type IconName } from '../ui/components/Icon';
 import { Touchable } from '../ui/components/Touchable';
 import { layout } from '../ui/layout';
@@ -22,19 +24,22 @@ const ICONS: Record<keyof TabRoutes, [on: IconName, off: IconName]> = {
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: keyof TabRoutes;
   selected: boolean;
+  showsBadge: boolean;
 }
 
 const Tab = memo(function Tab({
   name,
   selected,
+  showsBadge,
   navigation,
 }: TabProps): ReactNode {
+  const { colors } = useTheme();
   const color = selected ? 'tabOn' : 'tabOff';
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={name}
+      aria-label={showsBadge ? `${name}, backup due` : name}
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
@@ -42,6 +47,11 @@ const Tab = memo(function Tab({
       <AppText variant="tab" color={color}>
         {name}
       </AppText>
+      {showsBadge && (
+        <View style={styles.badge}>
+          <Dot color={colors.gold} />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -52,6 +62,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const { fill, stroke } = useTheme();
+  const isBackupDue = useIsExportOverdue();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -73,6 +84,7 @@ export function TabBar({
             key={route.key}
             name={route.name as keyof TabRoutes}
             selected={index === state.index}
+            showsBadge={isBackupDue && route.name === 'Settings'}
             navigation={navigation}
           />
         ))}
@@ -90,6 +102,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: space.sm },
   tabs: { flexDirection: 'row', paddingHorizontal: 0 },
   tab: { flex: 1, minHeight: 50, alignItems: 'center', gap: 3 },
 });

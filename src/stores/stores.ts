@@ -3,17 +3,40 @@ import { useStore } from 'zustand';
 import type { Book } from '../core/book/book';
 import type { Services } from '../services/services';
 import { createBookStore, type BookStore } from './book.store';
+import {
+  createBulkChangeStore,
+  type BulkChangeStore,
+} from './bulkChange.store';
+import { createExporter, type Exporter } from './exporter';
+import { createRestoreStore, type RestoreStore } from './restore.store';
+import { createSnapshotStore, type SnapshotStore } from './snapshot.store';
+import { createTaskStore, type TaskStore } from './task.store';
 import { createViewStore, type ViewState, type ViewStore } from './view.store';
 
 export interface Stores {
   bookStore: BookStore;
   viewStore: ViewStore;
+  taskStore: TaskStore;
+  snapshotStore: SnapshotStore;
+  bulkChangeStore: BulkChangeStore;
+  restoreStore: RestoreStore;
+  exporter: Exporter;
 }
 
 export function createStores(services: Services): Stores {
   const bookStore = createBookStore(services);
   const viewStore = createViewStore(services.clock, bookStore);
-  return { bookStore, viewStore };
+  const taskStore = createTaskStore();
+  const snapshotStore = createSnapshotStore(services, bookStore, viewStore);
+  return {
+    bookStore,
+    viewStore,
+    taskStore,
+    snapshotStore,
+    bulkChangeStore: createBulkChangeStore(services, bookStore, snapshotStore),
+    restoreStore: createRestoreStore(services, bookStore, taskStore),
+    exporter: createExporter(services, bookStore, taskStore),
+  };
 }
 
 export const StoresContext = createContext<Stores | null>(null);
@@ -44,4 +67,8 @@ export function useWeekStart(): number {
 
 export function useToday(): string {
   return useView(view => view.today);
+}
+
+export function useIsTaskRunning(): boolean {
+  return useStore(useStores().taskStore, state => state.label !== null);
 }

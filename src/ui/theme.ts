@@ -81,3 +81,11 @@ export function useViewport(): Viewport {
 export function useReduceMotion(): boolean {
   return useContext(ReduceMotionContext);
 }
+
+const MIN_REGULAR_WIDTH = 260;
+
+/** True when the text is too large, relative to the column, for side-by-side content. */
+export function useIsCompact(): boolean {
+  const { fontScale } = useTheme();
+  return useViewport().contentWidth / fontScale < MIN_REGULAR_WIDTH;
+}

@@ -1,5 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SnapshotSection } from '../../features/backup/SnapshotSection';
+import { useRestoreActions } from '../../features/backup/useRestoreActions';
+import { useSnapshots } from '../../features/backup/useSnapshots';
 import { WeekStartChoice } from '../../features/dates/WeekStartChoice';
 import { JobFields } from '../../features/jobs/JobFields';
 import { useJobForm } from '../../features/jobs/useJobForm';
@@ -10,6 +13,7 @@ import { Page } from '../../ui/components/Page';
 import { SectionLabel } from '../../ui/components/SectionLabel';
 import { TextButton } from '../../ui/components/TextButton';
 import { layout } from '../../ui/layout';
+import { space } from '../../ui/tokens';
 
 export function OnboardingScreen(): ReactNode {
   const { bookStore } = useStores();
@@ -17,7 +21,12 @@ export function OnboardingScreen(): ReactNode {
   const defaultWeekStart = useWeekStart();
   const [weekStart, setWeekStart] = useState(defaultWeekStart);
 
-  function start(): void {
+  const { restoreFromFile } = useRestoreActions();
+  const newestSnapshot = useSnapshots().find(
+    snapshot => snapshot.shiftCount > 0,
+  );
+
+  function submitForm(): void {
     const job = jobForm.submit();
     if (job) void bookStore.finishOnboarding(job, weekStart);
   }
@@ -50,13 +59,28 @@ export function OnboardingScreen(): ReactNode {
         <Button
           label="Get started"
           disabled={jobForm.blocked}
-          onPress={start}
+          onPress={submitForm}
         />
       }
     >
+      {newestSnapshot && (
+        <SnapshotSection
+          title="Your records were found on this phone"
+          snapshots={[newestSnapshot]}
+        />
+      )}
       <SectionLabel title="Your first job" />
       <JobFields {...jobForm} />
       <WeekStartChoice value={weekStart} onChange={setWeekStart} />
+      <Button
+        kind="plain"
+        icon="tray-arrow-down"
+        label="Restore from backup"
+        onPress={restoreFromFile}
+        style={styles.restoreButton}
+      />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ restoreButton: { marginTop: space.md } });

@@ -4,6 +4,7 @@ import { useStores } from '../../stores/stores';
 import { Button } from '../../ui/components/Button';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { Page } from '../../ui/components/Page';
+import { RecoveryOptions } from './components/RecoveryOptions';
 
 export function RecoveryScreen(): ReactNode {
   const { bookStore } = useStores();
@@ -18,6 +19,7 @@ export function RecoveryScreen(): ReactNode {
       >
         <Button label="Try again" onPress={() => void bookStore.open()} />
       </EmptyState>
+      {failure.kind !== 'newerStorage' && <RecoveryOptions />}
     </Page>
   );
 }

@@ -1,9 +1,16 @@
 import type { ReactNode } from 'react';
+import { describeLastExport } from '../../core/backup/exportStatus';
 import { activeJobs } from '../../core/jobs/job';
-import { countOf } from '../../core/text/text';
+import { countOf, joinParts } from '../../core/text/text';
+import { useIsExportOverdue } from '../../features/backup/useIsExportOverdue';
 import { WeekStartChoice } from '../../features/dates/WeekStartChoice';
 import { useStackNavigation } from '../../features/routes';
-import { useBook, useStores, useWeekStart } from '../../stores/stores';
+import {
+  useBook,
+  useStores,
+  useToday,
+  useWeekStart,
+} from '../../stores/stores';
 import { ListRow } from '../../ui/components/ListRow';
 import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
@@ -13,6 +20,10 @@ export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { bookStore } = useStores();
   const jobCount = useBook(book => activeJobs(book.jobs).length);
+  const lastExportAt = useBook(book => book.install.lastExportAt);
+  const isBackupDue = useIsExportOverdue();
+  const today = useToday();
+
   return (
     <Page title="Settings">
       <RowGroup>
@@ -25,6 +36,15 @@ export function SettingsScreen(): ReactNode {
               : 'Add where you work'
           }
           onPress={() => navigation.navigate('Jobs')}
+        />
+        <ListRow
+          icon={isBackupDue ? 'shield-alert-outline' : 'shield-check-outline'}
+          title="Backup & Export"
+          detail={joinParts([
+            isBackupDue && 'Time for a backup',
+            describeLastExport(lastExportAt, today),
+          ])}
+          onPress={() => navigation.navigate('Backup')}
         />
       </RowGroup>
       <WeekStartChoice

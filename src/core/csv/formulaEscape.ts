@@ -1,0 +1,7 @@
+// Leading apostrophes are matched too, so that unescaping is the exact inverse of escaping.
+const FORMULA_PREFIX = /^'*[=+\-@\t\r]/;
+
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate as a formula. */
+export function escapeFormula(text: string): string {
+  return FORMULA_PREFIX.test(text) ? `'${text}` : text;
+}
