@@ -1,8 +1,10 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { BillingControls } from './BillingControls';
 import { browserServices } from './browserServices';
 import { switches } from './browserSwitches';
+import { Dropdown, ReloadButton } from './panelControls';
 import {
   damageFirstPage,
   eraseEverything,
@@ -10,54 +12,6 @@ import {
 } from './storedData';
 
 const FONT_SCALES = [1, 1.3, 1.6, 2];
-
-function ThenReload({
-  label,
-  work,
-}: {
-  label: string;
-  work(): Promise<void> | void;
-}): ReactNode {
-  return (
-    <button
-      type="button"
-      onClick={() => void Promise.resolve(work()).then(() => location.reload())}
-    >
-      {label}
-    </button>
-  );
-}
-
-interface MenuProps<Value> {
-  label: string;
-  values: readonly Value[];
-  value: Value;
-  onChange(value: Value): void;
-}
-
-function Menu<Value extends string | number>({
-  label,
-  values,
-  value,
-  onChange,
-}: MenuProps<Value>): ReactNode {
-  return (
-    <label>
-      {label}
-      <select
-        aria-label={label}
-        value={value}
-        onChange={event =>
-          onChange(values[event.target.selectedIndex] ?? value)
-        }
-      >
-        {values.map(option => (
-          <option key={option}>{option}</option>
-        ))}
-      </select>
-    </label>
-  );
-}
 
 export function DevPanel(): ReactNode {
   const state = useStore(switches);
@@ -67,9 +21,9 @@ export function DevPanel(): ReactNode {
   return (
     <form onSubmit={event => event.preventDefault()}>
       <h2>Dev panel</h2>
-      <ThenReload label="Load sample history" work={storeSampleHistory} />
-      <ThenReload label="Erase everything" work={eraseEverything} />
-      <ThenReload label="Damage storage" work={damageFirstPage} />
+      <ReloadButton label="Load sample history" onClick={storeSampleHistory} />
+      <ReloadButton label="Erase everything" onClick={eraseEverything} />
+      <ReloadButton label="Damage storage" onClick={damageFirstPage} />
       <label>
         Clock
         <input
@@ -78,21 +32,21 @@ export function DevPanel(): ReactNode {
           onChange={event => setClockText(event.target.value)}
         />
       </label>
-      <ThenReload
+      <ReloadButton
         label="Set the clock"
-        work={() =>
+        onClick={() =>
           switches.setState({
             clockOffsetMs: Date.parse(clockText) - Date.now() || 0,
           })
         }
       />
       {state.clockOffsetMs !== 0 && (
-        <ThenReload
+        <ReloadButton
           label="Use the real clock"
-          work={() => switches.setState({ clockOffsetMs: 0 })}
+          onClick={() => switches.setState({ clockOffsetMs: 0 })}
         />
       )}
-      <Menu
+      <Dropdown
         label="Text size"
         values={FONT_SCALES}
         value={state.fontScale}
@@ -108,6 +62,7 @@ export function DevPanel(): ReactNode {
           }
         />
       </label>
+      <BillingControls />
     </form>
   );
 }

@@ -6,6 +6,8 @@ import {
   STORE_NAME,
 } from '../../src/core/storage/pagedRepository';
 import type { Services } from '../../src/services/services';
+import { createFakeAdSlot } from '../fakeAdSlot';
+import { createFakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserPicker } from './browserPicker';
@@ -18,14 +20,25 @@ const clock: Clock = {
   now: () => new Date(Date.now() + switches.getState().clockOffsetMs),
 };
 
+let areAppWritesSuspended = false;
+
+/** Blocks the running app's writes until the next reload, so that a dev tool is the only writer. */
+export function suspendAppWrites(): void {
+  areAppWritesSuspended = true;
+}
+
+function writeEntries(entries: Record<string, string>): Promise<void> {
+  if (areAppWritesSuspended) return new Promise(() => undefined);
+  if (switches.getState().storageFull)
+    return Promise.reject(new Error('setMany rejected: storageFull is true'));
+  return storage.setMany(entries);
+}
+
 export const browserServices: Services = {
   repository: createPagedRepository({
     getAllKeys: () => storage.getAllKeys(),
     getMany: keys => storage.getMany(keys),
-    setMany: entries =>
-      switches.getState().storageFull
-        ? Promise.reject(new Error('The disk is full'))
-        : storage.setMany(entries),
+    setMany: writeEntries,
   }),
   clock,
   newId: () => crypto.randomUUID(),
@@ -33,8 +46,8 @@ export const browserServices: Services = {
   picker: browserPicker,
   sharer: browserSharer,
   printer: browserPrinter,
-  billing: null,
-  AdSlot: null,
+  billing: createFakeBilling(switches, clock),
+  AdSlot: createFakeAdSlot(switches),
   DatePicker: BrowserDatePicker,
   async loadFonts() {
     await Promise.all([...document.fonts].map(font => font.load()));

@@ -4,11 +4,12 @@ import { emptyBook } from '../../src/core/book/book';
 import { revised } from '../../src/core/book/changes';
 import { createPagedRepository } from '../../src/core/storage/pagedRepository';
 import { pageKey } from '../../src/core/storage/storedFormat';
-import { browserServices, storage } from './browserServices';
+import { browserServices, storage, suspendAppWrites } from './browserServices';
 
-// These work on storage behind the app's back, so the page must be reloaded after each.
+// These functions bypass the app's writer, so the page must be reloaded after each call.
 
 export async function storeBackup(text: string): Promise<void> {
+  suspendAppWrites();
   const repository = createPagedRepository(storage);
   const { book } = await repository.salvage(emptyBook(crypto.randomUUID()));
   const restored = replaceWith(
@@ -27,6 +28,7 @@ export async function storeSampleHistory(): Promise<void> {
 }
 
 export async function eraseEverything(): Promise<void> {
+  suspendAppWrites();
   localStorage.clear();
   await storage.clear();
   const root = await navigator.storage.getDirectory();
@@ -35,5 +37,6 @@ export async function eraseEverything(): Promise<void> {
 }
 
 export function damageFirstPage(): Promise<void> {
+  suspendAppWrites();
   return storage.setItem(pageKey(0), '[{"damaged');
 }

@@ -81,3 +81,8 @@ export function backupWith(shifts = [], parts = {}) {
 export const fourYears = JSON.parse(
   readFileSync('dev/sample/four-years.backup.json', 'utf8'),
 );
+
+export const ACTIVE_SUBSCRIPTION = {
+  productId: 'premium.yearly',
+  expiresAt: '2027-11-01T12:00:00.000Z',
+};

@@ -6,18 +6,25 @@ const CLOCK_POLL_INTERVAL_MS = 15_000;
 
 /** Loads the book and starts background work. Returns the cleanup function. */
 export function startApp(stores: Stores): () => void {
-  const { bookStore, viewStore, exporter } = stores;
+  const { bookStore, viewStore, premiumStore, exporter } = stores;
   const snapshotScheduler = createSnapshotScheduler(stores);
 
   function handleForeground(): void {
     viewStore.readClock();
+    viewStore.setState({ adFailed: false });
     snapshotScheduler.handleForeground();
+    void premiumStore.refreshEntitlement();
+  }
+
+  function handleClockTick(): void {
+    viewStore.readClock();
+    premiumStore.checkExpiry();
   }
 
   const unsubscribe = bookStore.subscribe(({ phase }, previous) => {
     if (phase === 'ready' && previous.phase !== 'ready') handleForeground();
   });
-  const clockTimer = setInterval(viewStore.readClock, CLOCK_POLL_INTERVAL_MS);
+  const clockTimer = setInterval(handleClockTick, CLOCK_POLL_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', state => {
     bookStore.flush();
     if (state === 'active') handleForeground();

@@ -24,6 +24,9 @@ export type StackRoutes = {
   JobEditor: { jobId?: string };
   Backup: undefined;
   Restore: undefined;
+  Goals: undefined;
+  GoalEditor: { goalId?: string };
+  Premium: undefined;
 };
 
 export const navigationRef = createNavigationContainerRef<StackRoutes>();

@@ -11,9 +11,12 @@ import type { Book } from '../core/book/book';
 import { navigationRef, type StackRoutes } from '../features/routes';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { ShiftEditorScreen } from '../screens/editor/ShiftEditorScreen';
+import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
+import { GoalsScreen } from '../screens/goals/GoalsScreen';
 import { JobEditorScreen } from '../screens/jobs/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PremiumScreen } from '../screens/premium/PremiumScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { useStores } from '../stores/stores';
@@ -77,6 +80,9 @@ function StageNavigation({ stage }: { stage: Stage }): ReactNode {
             <Stack.Screen name="Jobs" component={JobsScreen} />
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Goals" component={GoalsScreen} />
+            <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
+            <Stack.Screen name="Premium" component={PremiumScreen} />
           </>
         )}
         <Stack.Screen name="Restore" component={RestoreScreen} />

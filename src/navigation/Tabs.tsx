@@ -7,6 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { TabRoutes } from '../features/routes';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TabBar } from './TabBar';
@@ -39,6 +40,7 @@ export function Tabs(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -7,6 +7,7 @@ import { localDay } from '../core/dates/day';
 import type { DayRange } from '../core/dates/period';
 import type { ExportKind, ShareOutcome } from '../core/files/files';
 import type { OnProgress } from '../core/lists/slices';
+import { renderAnnualReport } from '../core/report/annualReport';
 import type { Services } from '../services/services';
 import type { BookStore } from './book.store';
 import type { TaskStore } from './task.store';
@@ -15,12 +16,13 @@ import type { TaskStore } from './task.store';
 export interface Exporter {
   exportCsv(range: DayRange): Promise<ShareOutcome>;
   exportBackup(): Promise<ShareOutcome>;
+  exportAnnualReport(year: string): Promise<ShareOutcome>;
   /** Call at launch only: a share target may still be reading a recent file. */
   deleteOldExports(): Promise<void>;
 }
 
 export function createExporter(
-  { files, sharer, clock }: Services,
+  { files, sharer, printer, clock }: Services,
   bookStore: BookStore,
   taskStore: TaskStore,
 ): Exporter {
@@ -66,6 +68,14 @@ export function createExporter(
       );
       if (outcome === 'done') recordExport(book, exportedAt);
       return outcome;
+    },
+
+    exportAnnualReport(year) {
+      const { book } = bookStore.getState();
+      const fileName = `apronbook-summary-${year}.pdf`;
+      return writeAndShare(fileName, 'pdf', () =>
+        printer.printToFile(renderAnnualReport(book, year), fileName),
+      );
     },
 
     async deleteOldExports() {

@@ -8,6 +8,7 @@ import {
   type BulkChangeStore,
 } from './bulkChange.store';
 import { createExporter, type Exporter } from './exporter';
+import { createPremiumStore, type PremiumStore } from './premium.store';
 import { createRestoreStore, type RestoreStore } from './restore.store';
 import { createSnapshotStore, type SnapshotStore } from './snapshot.store';
 import { createTaskStore, type TaskStore } from './task.store';
@@ -20,6 +21,7 @@ export interface Stores {
   snapshotStore: SnapshotStore;
   bulkChangeStore: BulkChangeStore;
   restoreStore: RestoreStore;
+  premiumStore: PremiumStore;
   exporter: Exporter;
 }
 
@@ -35,6 +37,7 @@ export function createStores(services: Services): Stores {
     snapshotStore,
     bulkChangeStore: createBulkChangeStore(services, bookStore, snapshotStore),
     restoreStore: createRestoreStore(services, bookStore, taskStore),
+    premiumStore: createPremiumStore(services, bookStore, viewStore),
     exporter: createExporter(services, bookStore, taskStore),
   };
 }
@@ -71,4 +74,8 @@ export function useToday(): string {
 
 export function useIsTaskRunning(): boolean {
   return useStore(useStores().taskStore, state => state.label !== null);
+}
+
+export function useIsPremium(): boolean {
+  return useStore(useStores().premiumStore, state => state.isPremium);
 }

@@ -28,6 +28,10 @@ export interface ViewState {
   calendarDay: Day | null;
   jobFilter: JobFilter;
   editorOpen: boolean;
+  /** The number of saved shifts whose write has not completed. */
+  pendingSaveCount: number;
+  /** True from a failed ad load until the next resume. */
+  adFailed: boolean;
 }
 
 export interface ViewStore extends StoreApi<ViewState> {
@@ -55,6 +59,8 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
     calendarDay: null,
     jobFilter: ALL_JOBS,
     editorOpen: false,
+    pendingSaveCount: 0,
+    adFailed: false,
   }));
   const { getState, setState } = store;
 

@@ -37,6 +37,10 @@ const FAILURES = {
     'Update Apronbook to continue',
     'Your records were saved by a newer version. Nothing has been changed or erased.',
   ],
+  storeUnavailable: [
+    'The store is unavailable',
+    'Premium cannot be bought in this version of the app.',
+  ],
   storeUnreachable: [
     'The store cannot be reached',
     'Check your connection, then try again.',

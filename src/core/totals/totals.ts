@@ -43,3 +43,7 @@ export function totalsOf(shifts: readonly Shift[]): Totals {
         : null,
   };
 }
+
+export function getNetPerShift({ net, count }: Totals): Cents | null {
+  return count > 0 ? divideRounded(net, count) : null;
+}

@@ -29,6 +29,7 @@ interface Props {
   groups: readonly ShiftGroup[];
   variant?: ShiftRowVariant;
   header?: ReactNode;
+  onScroll?(): void;
 }
 
 interface Item extends ShiftListItemProps {
@@ -93,6 +94,7 @@ export function ShiftList({
   groups,
   variant = 'dated',
   header,
+  onScroll,
 }: Props): ReactNode {
   const items = useItems(groups, variant);
   const headerHeight = useRef(0);
@@ -115,6 +117,7 @@ export function ShiftList({
           {header}
         </View>
       }
+      onScroll={onScroll}
       initialNumToRender={7}
       windowSize={2}
       keyboardShouldPersistTaps="handled"

@@ -33,10 +33,18 @@ export function createEditorActions(
     return true;
   }
 
-  function store(shift: Shift, confirmation: string): void {
-    void bookStore
-      .saveShift(shift)
-      .then(() => showToast({ title: confirmation }));
+  function adjustPendingSaveCount(delta: number): void {
+    viewStore.setState(view => ({
+      pendingSaveCount: view.pendingSaveCount + delta,
+    }));
+  }
+
+  function storeShift(shift: Shift, toastTitle: string): void {
+    adjustPendingSaveCount(1);
+    void bookStore.saveShift(shift).then(() => {
+      adjustPendingSaveCount(-1);
+      showToast({ title: toastTitle });
+    });
     viewStore.reveal(shift);
   }
 
@@ -91,7 +99,7 @@ export function createEditorActions(
           ? stored
           : shiftOfForm(form, stored, clock.now().getTime());
       if (!shift || !finish()) return;
-      store(shift, 'Shift saved');
+      storeShift(shift, 'Shift saved');
       navigation.goBack();
     },
     move(date) {
@@ -105,7 +113,7 @@ export function createEditorActions(
       void bookStore.deleteShift(stored.id);
       showToast({
         title: 'Shift deleted',
-        onUndo: () => store(stored, 'Shift restored'),
+        onUndo: () => storeShift(stored, 'Shift restored'),
       });
       navigation.goBack();
     },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { holds } from '../../core/dates/period';
 import { BrowseScreen } from '../../features/shifts/BrowseScreen';
@@ -8,18 +8,22 @@ import { Hero } from '../../ui/components/Hero';
 import { SwipeArea } from '../../ui/components/SwipeArea';
 import { layout } from '../../ui/layout';
 import { space } from '../../ui/tokens';
+import { AdArea } from './components/AdArea';
 import { HomeBar } from './components/HomeBar';
 import { NoShifts } from './components/NoShifts';
 import { PeriodNet } from './components/PeriodNet';
 import { TotalsCard } from './components/TotalsCard';
 import { UsualShiftRow } from './components/UsualShiftRow';
 import { usePeriod } from './hooks/usePeriod';
+import { createTouchActivity } from './touchActivity';
 
 export function HomeScreen(): ReactNode {
   const { viewStore } = useStores();
   const { period, totals, comparison, groups } = usePeriod();
   const current = holds(period, useToday());
   const holdsWorkingDay = useView(view => holds(period, view.workingDay));
+  const [touchActivity] = useState(createTouchActivity);
+
   const header = (
     <SwipeArea onStep={viewStore.stepHome}>
       <Hero>
@@ -29,6 +33,7 @@ export function HomeScreen(): ReactNode {
       <View style={[layout.column, styles.cards]}>
         <TotalsCard totals={totals} />
         {(current || holdsWorkingDay) && <UsualShiftRow />}
+        <AdArea touchActivity={touchActivity} />
         {totals.count === 0 && <NoShifts unit={period.unit} />}
       </View>
     </SwipeArea>
@@ -39,7 +44,18 @@ export function HomeScreen(): ReactNode {
       awayFromToday={!current}
       onShow={viewStore.showOnHome}
     >
-      <ShiftList groups={groups} header={header} />
+      <View
+        style={layout.fill}
+        onTouchStart={touchActivity.handleTouchStart}
+        onTouchEnd={touchActivity.handleTouchEnd}
+        onTouchCancel={touchActivity.handleTouchEnd}
+      >
+        <ShiftList
+          groups={groups}
+          header={header}
+          onScroll={touchActivity.handleScroll}
+        />
+      </View>
     </BrowseScreen>
   );
 }

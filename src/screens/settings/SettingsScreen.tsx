@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/components/ListRow';
 import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { CurrencyChoice } from './components/CurrencyChoice';
+import { PremiumSettings } from './components/PremiumSettings';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();
@@ -54,6 +55,7 @@ export function SettingsScreen(): ReactNode {
         }
       />
       <CurrencyChoice />
+      <PremiumSettings />
     </Page>
   );
 }

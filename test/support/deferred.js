@@ -1,0 +1,7 @@
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) =>
+    Object.assign(deferred, { resolve, reject }),
+  );
+  return deferred;
+}
