@@ -24,6 +24,9 @@ export type StackRoutes = {
   JobEditor: { jobId?: string };
   Backup: undefined;
   Restore: undefined;
+  Import: undefined;
+  Paychecks: { jobId?: string };
+  Search: undefined;
   Goals: undefined;
   GoalEditor: { goalId?: string };
   Premium: undefined;

@@ -13,12 +13,15 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { ShiftEditorScreen } from '../screens/editor/ShiftEditorScreen';
 import { GoalEditorScreen } from '../screens/goals/GoalEditorScreen';
 import { GoalsScreen } from '../screens/goals/GoalsScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { JobEditorScreen } from '../screens/jobs/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaychecksScreen } from '../screens/paychecks/PaychecksScreen';
 import { PremiumScreen } from '../screens/premium/PremiumScreen';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { useStores } from '../stores/stores';
 import { useReduceMotion, useTheme } from '../ui/theme';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -80,6 +83,9 @@ function StageNavigation({ stage }: { stage: Stage }): ReactNode {
             <Stack.Screen name="Jobs" component={JobsScreen} />
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
             <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Paychecks" component={PaychecksScreen} />
+            <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Goals" component={GoalsScreen} />
             <Stack.Screen name="GoalEditor" component={GoalEditorScreen} />
             <Stack.Screen name="Premium" component={PremiumScreen} />

@@ -8,6 +8,7 @@ import {
   type BulkChangeStore,
 } from './bulkChange.store';
 import { createExporter, type Exporter } from './exporter';
+import { createImportStore, type ImportStore } from './import.store';
 import { createPremiumStore, type PremiumStore } from './premium.store';
 import { createRestoreStore, type RestoreStore } from './restore.store';
 import { createSnapshotStore, type SnapshotStore } from './snapshot.store';
@@ -21,6 +22,7 @@ export interface Stores {
   snapshotStore: SnapshotStore;
   bulkChangeStore: BulkChangeStore;
   restoreStore: RestoreStore;
+  importStore: ImportStore;
   premiumStore: PremiumStore;
   exporter: Exporter;
 }
@@ -37,6 +39,7 @@ export function createStores(services: Services): Stores {
     snapshotStore,
     bulkChangeStore: createBulkChangeStore(services, bookStore, snapshotStore),
     restoreStore: createRestoreStore(services, bookStore, taskStore),
+    importStore: createImportStore(services, bookStore, taskStore),
     premiumStore: createPremiumStore(services, bookStore, viewStore),
     exporter: createExporter(services, bookStore, taskStore),
   };

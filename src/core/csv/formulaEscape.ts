@@ -5,3 +5,9 @@ const FORMULA_PREFIX = /^'*[=+\-@\t\r]/;
 export function escapeFormula(text: string): string {
   return FORMULA_PREFIX.test(text) ? `'${text}` : text;
 }
+
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PREFIX.test(text)
+    ? text.slice(1)
+    : text;
+}

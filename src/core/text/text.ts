@@ -25,3 +25,14 @@ export function joinParts(
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+/** Lowercases `text`, and removes the differences of accents and of curly apostrophes. */
+export function foldText(text: string): string {
+  const lowercased = text.toLowerCase();
+  // `normalize` is a native call on Hermes, so ASCII text skips it.
+  if (/^[ -~]*$/.test(lowercased)) return lowercased;
+  return lowercased
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'");
+}

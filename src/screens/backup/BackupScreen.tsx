@@ -3,17 +3,20 @@ import { useStore } from 'zustand';
 import { describeLastExport } from '../../core/backup/exportStatus';
 import { countOf } from '../../core/text/text';
 import { useRestoreActions } from '../../features/backup/useRestoreActions';
+import { useStackNavigation } from '../../features/routes';
 import { reportShareOutcome } from '../../features/sharing/reportShareOutcome';
 import { useBook, useStores, useToday } from '../../stores/stores';
 import { ListRow } from '../../ui/components/ListRow';
 import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { SectionLabel } from '../../ui/components/SectionLabel';
+import { hideToast, showFailure } from '../../ui/toast/toast';
 import { CsvExportCard } from './components/CsvExportCard';
 import { SnapshotLists } from './components/SnapshotLists';
 
 export function BackupScreen(): ReactNode {
-  const { exporter, bulkChangeStore } = useStores();
+  const navigation = useStackNavigation();
+  const { exporter, bulkChangeStore, importStore } = useStores();
   const { restoreFromFile, undoBulkChange } = useRestoreActions();
   const undoPoint = useStore(bulkChangeStore, state => state.undoPoint);
   const lastExportAt = useBook(book => book.install.lastExportAt);
@@ -25,6 +28,13 @@ export function BackupScreen(): ReactNode {
       exporter.exportBackup(),
       `Backup exported with ${countOf(shiftCount, 'shift')}`,
     );
+  }
+
+  function importCsv(): void {
+    hideToast();
+    importStore.stagePickedFile().then(pendingImport => {
+      if (pendingImport) navigation.navigate('Import');
+    }, showFailure);
   }
 
   return (
@@ -44,6 +54,12 @@ export function BackupScreen(): ReactNode {
           title="Restore from backup"
           detail="See what changes before it does"
           onPress={restoreFromFile}
+        />
+        <ListRow
+          icon="table-arrow-left"
+          title="Import CSV"
+          detail="From another app or your own spreadsheet"
+          onPress={importCsv}
         />
         {undoPoint && (
           <ListRow

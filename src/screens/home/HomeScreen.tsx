@@ -11,6 +11,7 @@ import { space } from '../../ui/tokens';
 import { AdArea } from './components/AdArea';
 import { HomeBar } from './components/HomeBar';
 import { NoShifts } from './components/NoShifts';
+import { PaycheckLink } from './components/PaycheckLink';
 import { PeriodNet } from './components/PeriodNet';
 import { TotalsCard } from './components/TotalsCard';
 import { UsualShiftRow } from './components/UsualShiftRow';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
       <View style={[layout.column, styles.cards]}>
         <TotalsCard totals={totals} />
         {(current || holdsWorkingDay) && <UsualShiftRow />}
+        <PaycheckLink />
         <AdArea touchActivity={touchActivity} />
         {totals.count === 0 && <NoShifts unit={period.unit} />}
       </View>

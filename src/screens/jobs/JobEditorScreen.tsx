@@ -12,6 +12,7 @@ import { SwitchRow } from '../../ui/components/SwitchRow';
 import { showToast } from '../../ui/toast/toast';
 import { ColorChoice } from './components/ColorChoice';
 import { DeleteJobSheet } from './components/DeleteJobSheet';
+import { PayPeriodFields } from './components/PayPeriodFields';
 
 export function JobEditorScreen({
   route,
@@ -24,7 +25,7 @@ export function JobEditorScreen({
   const { question, leave } = useLeaveGuard(jobForm.changed);
   const [deleting, setDeleting] = useState(false);
 
-  function save(): void {
+  function saveJob(): void {
     const job = jobForm.submit();
     if (!job) return;
     void bookStore.saveJob(job).then(() => showToast({ title: 'Job saved' }));
@@ -35,10 +36,16 @@ export function JobEditorScreen({
     <Page
       title={jobId ? 'Edit job' : 'New job'}
       exit="Back"
-      footer={<Button label="Save" disabled={jobForm.blocked} onPress={save} />}
+      footer={
+        <Button label="Save" disabled={jobForm.blocked} onPress={saveJob} />
+      }
     >
       <JobFields {...jobForm} />
       <ColorChoice value={form.color} onChange={color => change({ color })} />
+      <PayPeriodFields
+        value={form.payPeriod}
+        onChange={payPeriod => change({ payPeriod })}
+      />
       {stored && (
         <>
           <RowGroup>

@@ -39,6 +39,12 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigation.navigate('Jobs')}
         />
         <ListRow
+          icon="cash-check"
+          title="Paychecks"
+          detail="Check a pay stub or share a tip report"
+          onPress={() => navigation.navigate('Paychecks', {})}
+        />
+        <ListRow
           icon={isBackupDue ? 'shield-alert-outline' : 'shield-check-outline'}
           title="Backup & Export"
           detail={joinParts([

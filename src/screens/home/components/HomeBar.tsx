@@ -2,9 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DayUnit } from '../../../core/dates/day';
 import { useJobFilter } from '../../../features/jobs/useJobFilter';
+import { useStackNavigation } from '../../../features/routes';
 import { useStores, useView } from '../../../stores/stores';
 import { AppText } from '../../../ui/components/AppText';
 import type { Option } from '../../../ui/components/choice';
+import { IconButton } from '../../../ui/components/IconButton';
 import { Segmented } from '../../../ui/components/Segmented';
 import { Select } from '../../../ui/components/Select';
 import { useTheme } from '../../../ui/theme';
@@ -17,6 +19,7 @@ const UNITS: Option<DayUnit>[] = [
 ];
 
 export const HomeBar = memo(function HomeBar(): ReactNode {
+  const navigation = useStackNavigation();
   const { viewStore } = useStores();
   const unit = useView(view => view.unit);
   const largeText = useTheme().fontScale > 1.15;
@@ -31,6 +34,13 @@ export const HomeBar = memo(function HomeBar(): ReactNode {
         >
           Apronbook
         </AppText>
+        <IconButton
+          icon="magnify"
+          label="Search"
+          color="heroText"
+          size={24}
+          onPress={() => navigation.navigate('Search')}
+        />
         <Select {...useJobFilter()} tone="hero" />
       </View>
       <Segmented

@@ -1,0 +1,143 @@
+import { unescapeFormula } from '../csv/formulaEscape';
+import type { Time } from '../dates/time';
+import { hoursBetween, MAX_HOURS } from '../shifts/hours';
+import { shiftTypeAt, type Shift, type ShiftType } from '../shifts/shift';
+import { joinParts } from '../text/text';
+import type { ColumnRole } from './columnRoles';
+import { looksLikeDate, parseDate } from './parseDate';
+import { getCellValue, type TableRow } from './parseTable';
+import { lacksMeridiem, parseDuration, parseTime } from './parseTime';
+import { readRowAmounts, type RowAmounts } from './readRowAmounts';
+import {
+  getRoleValues,
+  rejectCell,
+  RowError,
+  type RowContext,
+} from './rowContext';
+
+type RowTimes = Pick<Shift, 'startTime' | 'endTime' | 'hours'>;
+
+export interface RowValues extends Pick<Shift, 'date' | 'shiftType' | 'note'> {
+  jobName: string;
+  times: RowTimes;
+  amounts: RowAmounts;
+}
+
+const SUMMARY_LABEL = /\b((sub)?totals?|sum|summe|gesamt|averages?|avg|ytd)\b/i;
+const WORK_ROLES: ColumnRole[] = [
+  'hours',
+  'startTime',
+  'cashTips',
+  'cardTips',
+  'tipOut',
+  'sales',
+];
+const FORMULA_ROLES: ColumnRole[] = ['totalTips', 'wages', 'total'];
+const SHIFT_TYPE_PATTERNS: [RegExp, ShiftType][] = [
+  [/^lunch( shift)?$/i, 'Lunch'],
+  [/^(dinner|evening|supper)( shift)?$/i, 'Dinner'],
+  [/^(late([ -]?night)?|overnight)( shift)?$/i, 'Late'],
+];
+
+function readText(
+  row: TableRow,
+  role: 'job' | 'note',
+  context: RowContext,
+): string {
+  const cells = (context.columnsByRole.get(role) ?? []).map(
+    column => row.cells[column.index] ?? '',
+  );
+  return joinParts(
+    cells.map(cell =>
+      context.isOwnExport ? unescapeFormula(cell) : cell.trim(),
+    ),
+  );
+}
+
+/** True for a heading or a day off: no figure was entered, and formulas show at most 0. */
+function isFillerRow(row: TableRow, context: RowContext): boolean {
+  const hasEntry = WORK_ROLES.some(role =>
+    getRoleValues(row, role, context).some(text => !/^(day )?off$/i.test(text)),
+  );
+  return (
+    !hasEntry &&
+    !FORMULA_ROLES.some(role =>
+      getRoleValues(row, role, context).some(text => /[1-9]/.test(text)),
+    )
+  );
+}
+
+function readTimes(row: TableRow, context: RowContext): RowTimes {
+  const [startText = ''] = getRoleValues(row, 'startTime', context);
+  const [endText = ''] = getRoleValues(row, 'endTime', context);
+  const [hoursText] = getRoleValues(row, 'hours', context);
+  const start = parseTime(startText);
+  const end = parseTime(endText);
+  const isMeridiemUnknown =
+    !context.uses24HourClock &&
+    (lacksMeridiem(startText) || lacksMeridiem(endText));
+
+  let hours = 0;
+  if (hoursText) {
+    hours =
+      parseDuration(hoursText) ??
+      rejectCell('Hours is not a number', hoursText);
+    if (hours > MAX_HOURS)
+      rejectCell(`More than ${MAX_HOURS} hours`, hoursText);
+  } else if (startText && endText) {
+    if (!start || !end) rejectCell('No such time', start ? endText : startText);
+    // "4:00" to "10:00" is six hours on either clock, but "10:00" to "2:00" is 4 or 16.
+    const isDurationKnown =
+      start < end && lacksMeridiem(startText) && lacksMeridiem(endText);
+    if (isMeridiemUnknown && !isDurationKnown)
+      rejectCell('Times need AM or PM', `${startText} to ${endText}`);
+    hours = hoursBetween(start, end);
+  }
+  return isMeridiemUnknown
+    ? { hours, startTime: null, endTime: null }
+    : { hours, startTime: start, endTime: end };
+}
+
+function readShiftType(
+  row: TableRow,
+  startTime: Time | null,
+  context: RowContext,
+): ShiftType {
+  const [text] = getRoleValues(row, 'shiftType', context);
+  if (!text) return startTime ? shiftTypeAt(startTime) : 'Other';
+  return (
+    SHIFT_TYPE_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? 'Other'
+  );
+}
+
+function rejectDate(text: string): never {
+  if (text === '') throw new RowError('No date');
+  const lacksYear = looksLikeDate(`${text} 2024`);
+  return rejectCell(lacksYear ? 'The date has no year' : 'No such date', text);
+}
+
+/** Returns null for a row that is not a shift. Throws `RowError` for an invalid one. */
+export function readRow(row: TableRow, context: RowContext): RowValues | null {
+  if (isFillerRow(row, context)) return null;
+  const dateText = getCellValue(row, context.dateColumn.index);
+  const date = parseDate(dateText, context.dateOrder);
+  if (!date) {
+    const labelCells = /\d/.test(dateText) ? [dateText] : row.cells;
+    return labelCells.some(cell => SUMMARY_LABEL.test(cell))
+      ? null
+      : rejectDate(dateText);
+  }
+  // An unquoted delimiter shifts every later cell into the wrong column.
+  if (row.cells.slice(context.columnCount).some(cell => cell.trim() !== ''))
+    throw new RowError('More cells than the header has');
+
+  const times = readTimes(row, context);
+  return {
+    date,
+    times,
+    amounts: readRowAmounts(row, times.hours, context),
+    shiftType: readShiftType(row, times.startTime, context),
+    jobName: readText(row, 'job', context).trim(),
+    note: readText(row, 'note', context),
+  };
+}
