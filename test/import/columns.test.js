@@ -128,6 +128,7 @@ test.each([
 test.each([
   ['Times need AM or PM (10:00 to 2:00)', ['Start,End', '10:00,2:00']],
   ['Cash tips is negative (-5)', ['Cash', '-5']],
+  ['Wages without hours (60.00)', ['Hours,Hourly rate,Wages', ',12,60']],
   ['More cells than the header has', ['Cash,Card', '1,104.10,20']],
   [
     'Tips are not split into cash and card (100.00)',

@@ -70,6 +70,7 @@ test.each([
     'Date,Cash,Note\n2026-03-01,10,"open\n2026-03-02,20,',
   ],
   ['It is empty.', '\n\n'],
+  ['It has no rows under its header.', 'Date,Cash\n'],
   ['It looks like a backup.', '{"formatVersion":1}'],
 ])('a file is refused with %j', async (message, text) => {
   await expect(importCsv(text)).rejects.toThrow(message);
@@ -125,5 +126,18 @@ describe('against one stored shift', () => {
       acceptedLines: [2],
     });
     expect(result.book.history.count).toBe(2);
+  });
+});
+
+test('an export with an edited header is still unescaped', async () => {
+  const text = exportBook(aBook({ shifts: [aShift({ note: '=1' })] }));
+  const { shifts } = await importCsv(text.toUpperCase().replaceAll(',', ', '));
+  expect(shifts).toMatchObject([{ note: '=1' }]);
+});
+
+test('a placeholder in the job column creates no job', async () => {
+  expect(await importCsv('Date,Job,Cash\n2026-03-01,N/A,10')).toMatchObject({
+    jobs: [],
+    shifts: [{ jobId: null }],
   });
 });

@@ -74,6 +74,7 @@ export function resolveRowContext(
     dateColumn,
     columnCount: columns.length,
     isOwnExport: table.isOwnExport,
+    isTextVerbatim: table.isTextVerbatim,
     dateOrder,
     decimalMark,
     uses24HourClock: format.uses24HourClock,

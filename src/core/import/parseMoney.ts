@@ -6,6 +6,7 @@ import {
 } from '../money/writtenNumber';
 
 const PLAIN_AMOUNT = /^\d*(\.\d\d?)?$/;
+export const SCIENTIFIC_NOTATION = /^-?\d(\.\d+)?e[+-]\d\d?$/i;
 const RATE_SUFFIX = /\s*(\/|per )\s*(hour|hr|h)$/i;
 const THREE_DIGIT_GROUP = /[.,]\d{3}/;
 
@@ -14,7 +15,8 @@ export function parseMoney(
   text: string,
   decimalMark: DecimalMark,
 ): Cents | null {
-  if (PLAIN_AMOUNT.test(text)) return toCents(Number(text));
+  if (PLAIN_AMOUNT.test(text) || SCIENTIFIC_NOTATION.test(text))
+    return toCents(Number(text));
   const readings = readWrittenNumber(text.replace(RATE_SUFFIX, ''));
   const amount = readings[decimalMark] ?? readings['.'] ?? readings[','];
   return amount === null ? null : toCents(amount);

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { CSV_HEADERS } from '../csv/serializeCsv';
 import { Failure } from '../errors/failure';
-import { matchHeader } from './matchHeader';
+import { matchHeader, normalizeHeader } from './matchHeader';
 import { looksLikeDate } from './parseDate';
 
 export interface TableRow {
@@ -14,8 +14,10 @@ export interface Table {
   headers: string[];
   rows: TableRow[];
   delimiter: string;
-  /** True for an Apronbook export, whose text is formula-escaped and must not be trimmed. */
+  /** True when the file has the columns of an Apronbook export, whose text is formula-escaped. */
   isOwnExport: boolean;
+  /** True when its header is also unedited, so that spaces around a note belong to the note. */
+  isTextVerbatim: boolean;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -123,11 +125,20 @@ export function parseTable(text: string): Table {
   );
   const isRepeatedHeader = ({ cells }: TableRow): boolean =>
     cells.every((cell, index) => cell.trim() === headerCells[index]?.trim());
+  const rows = allRows
+    .slice(headerIndex + 1)
+    .filter(row => !isRepeatedHeader(row));
+  if (rows.length === 0)
+    throw new Failure('invalidCsv', 'It has no rows under its header.');
+  const normalizedHeaders = headers.map(normalizeHeader);
   return {
     headers,
-    rows: allRows.slice(headerIndex + 1).filter(row => !isRepeatedHeader(row)),
+    rows,
     delimiter,
-    isOwnExport: CSV_HEADERS.every(header => headers.includes(header)),
+    isOwnExport: CSV_HEADERS.every(header =>
+      normalizedHeaders.includes(normalizeHeader(header)),
+    ),
+    isTextVerbatim: CSV_HEADERS.every(header => headerCells.includes(header)),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Time } from '../dates/time';
 import { readWrittenNumber } from '../money/writtenNumber';
 import { hoursFromMinutes } from '../shifts/hours';
+import { SCIENTIFIC_NOTATION } from './parseMoney';
 
 const DATE_PREFIX = /^.*\d[-/.]\d+[-/.]\d+[t, ]+|^.* \d{4},? (at )?/;
 const CLOCK_TIME =
@@ -42,6 +43,7 @@ export function is24HourTime(text: string): boolean {
 
 /** Parses "6.5", "6,5", "6:30", "6h 30m" or "6.5 hrs" as hours. */
 export function parseDuration(text: string): number | null {
+  if (SCIENTIFIC_NOTATION.test(text)) return Number(text);
   const withoutUnit = text.replace(HOURS_UNIT, '');
   const clock = CLOCK_DURATION.exec(withoutUnit);
   if (clock)

@@ -47,11 +47,14 @@ function readText(
   const cells = (context.columnsByRole.get(role) ?? []).map(
     column => row.cells[column.index] ?? '',
   );
-  return joinParts(
-    cells.map(cell =>
-      context.isOwnExport ? unescapeFormula(cell) : cell.trim(),
-    ),
-  );
+  const texts = context.isTextVerbatim ? cells : cells.map(cell => cell.trim());
+  return joinParts(context.isOwnExport ? texts.map(unescapeFormula) : texts);
+}
+
+function readJobName(row: TableRow, context: RowContext): string {
+  const isPlaceholder =
+    !context.isOwnExport && getRoleValues(row, 'job', context).length === 0;
+  return isPlaceholder ? '' : readText(row, 'job', context).trim();
 }
 
 /** True for a heading or a day off: no figure was entered, and formulas show at most 0. */
@@ -137,7 +140,7 @@ export function readRow(row: TableRow, context: RowContext): RowValues | null {
     times,
     amounts: readRowAmounts(row, times.hours, context),
     shiftType: readShiftType(row, times.startTime, context),
-    jobName: readText(row, 'job', context).trim(),
+    jobName: readJobName(row, context),
     note: readText(row, 'note', context),
   };
 }

@@ -74,13 +74,10 @@ function readHourlyRate(
   if (!columnsByRole.has('hourlyRate') && !columnsByRole.has('wages'))
     return null;
   const [hourlyRate] = readAmounts(row, 'hourlyRate', context);
-  if (hourlyRate !== undefined) return hourlyRate;
   const [wages = 0] = readAmounts(row, 'wages', context);
-  if (wages === 0) return 0;
-  return (
-    perHour(wages, hours) ??
-    rejectCell('Wages without hours', formatPlain(wages))
-  );
+  if (wages > 0 && hours === 0)
+    rejectCell('Wages without hours', formatPlain(wages));
+  return hourlyRate ?? perHour(wages, hours) ?? 0;
 }
 
 export function readRowAmounts(

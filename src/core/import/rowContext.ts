@@ -2,17 +2,16 @@ import type { DecimalMark } from '../money/writtenNumber';
 import type { Column, ColumnRole } from './columnRoles';
 import type { FileFormat } from './fileFormat';
 import type { DateOrder } from './parseDate';
-import { getCellValue, type TableRow } from './parseTable';
+import { getCellValue, type Table, type TableRow } from './parseTable';
 
 /** Everything needed to read one row, with all questions answered. */
-export interface RowContext extends Pick<
-  FileFormat,
-  'uses24HourClock' | 'isTipOutNegated'
-> {
+export interface RowContext
+  extends
+    Pick<FileFormat, 'uses24HourClock' | 'isTipOutNegated'>,
+    Pick<Table, 'isOwnExport' | 'isTextVerbatim'> {
   columnsByRole: ReadonlyMap<ColumnRole | null, Column[]>;
   dateColumn: Column;
   columnCount: number;
-  isOwnExport: boolean;
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   activeJobs,
   describeTipOut,
@@ -19,6 +19,7 @@ import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { SectionLabel } from '../../ui/components/SectionLabel';
 import { layout } from '../../ui/layout';
+import { space } from '../../ui/tokens';
 
 function JobList({
   title,
@@ -36,7 +37,7 @@ function JobList({
       <SectionLabel title={title} />
       <RowGroup>
         {jobs.map(job => (
-          <View key={job.id} style={layout.row}>
+          <View key={job.id} style={styles.jobRow}>
             <View style={layout.fill}>
               <ListRow
                 title={job.name}
@@ -95,3 +96,12 @@ export function JobsScreen(): ReactNode {
     </Page>
   );
 }
+
+// The icon button's own padding replaces the card's.
+const styles = StyleSheet.create({
+  jobRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.sm,
+  },
+});

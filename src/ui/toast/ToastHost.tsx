@@ -8,7 +8,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { TextButton } from '../components/TextButton';
 import { layout } from '../layout';
-import { useTheme } from '../theme';
+import { useIsCompact, useTheme } from '../theme';
 import { FLOATING_BUTTON_SIZE, radius, space } from '../tokens';
 import { hideToast, type ToastContent } from './toast';
 import { useToastLayout } from './toastLayout';
@@ -20,6 +20,7 @@ function ToastCard({
   onUndo,
 }: ToastContent): ReactNode {
   const { fill } = useTheme();
+  const isCompact = useIsCompact();
   const besideButton = useToastLayout(state => state.besideButton);
   return (
     <View style={[layout.column, styles.passThrough]}>
@@ -38,11 +39,14 @@ function ToastCard({
           />
         )}
         <View style={styles.words}>
-          <AppText variant="control" color="heroText">
+          <AppText
+            variant={isCompact ? 'cellStrong' : 'control'}
+            color="heroText"
+          >
             {title}
           </AppText>
           {message ? (
-            <AppText variant="caption" color="heroSoft">
+            <AppText variant={isCompact ? 'cell' : 'caption'} color="heroSoft">
               {message}
             </AppText>
           ) : null}

@@ -31,6 +31,9 @@ export function ImportSummary({ plan, selection }: Props): ReactNode {
   const { shifts, jobs, mismatchedRows } = selection;
   const { exactDuplicateCount } = plan;
   const symbol = useSymbol();
+  const missingHoursCount = shifts.filter(
+    shift => shift.hours === 0 && shift.hourlyRate > 0,
+  ).length;
   const span = spanOf(shifts);
   return (
     <>
@@ -58,6 +61,13 @@ export function ImportSummary({ plan, selection }: Props): ReactNode {
         }
       />
       <Hint kind="warning" text={describeMismatches(mismatchedRows, symbol)} />
+      <Hint
+        kind="warning"
+        text={
+          missingHoursCount > 0 &&
+          `Hours are missing on ${countOf(missingHoursCount, 'row')}, so no wages count there.`
+        }
+      />
     </>
   );
 }
