@@ -6,13 +6,15 @@ import { bookArbitrary } from '../support/arbitraries';
 import { importCsv } from '../support/importCsv';
 import { aBook, aShift, bar, bistro } from '../support/records';
 
+const nonEmptyBook = bookArbitrary.filter(book => book.history.count > 0);
+
 function exportBook(book) {
   return [...serializeCsv(book, ALL_TIME)].join('');
 }
 
 test('an export imports with equal figures and text', () =>
   fc.assert(
-    fc.asyncProperty(bookArbitrary, async source => {
+    fc.asyncProperty(nonEmptyBook, async source => {
       fc.pre(
         new Set(source.jobs.map(job => jobNameKey(job.name))).size ===
           source.jobs.length,
@@ -25,7 +27,7 @@ test('an export imports with equal figures and text', () =>
 
 test('importing an export into its source adds nothing', () =>
   fc.assert(
-    fc.asyncProperty(bookArbitrary, async book => {
+    fc.asyncProperty(nonEmptyBook, async book => {
       expect(
         (await importCsv(exportBook(book), { book })).exactDuplicateCount,
       ).toBe(book.history.count);

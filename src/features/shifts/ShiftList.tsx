@@ -1,4 +1,10 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -8,14 +14,13 @@ import {
 import type { Shift } from '../../core/shifts/shift';
 import { FLOATING_CLEARANCE } from './BrowseScreen';
 import {
-  getVisibleNote,
+  getRowHeight,
   useRowMetrics,
   type ShiftRowVariant,
 } from './rowMetrics';
 import {
   BORDER_WIDTH,
   ShiftListItem,
-  useHeadingHeight,
   type ShiftListItemProps,
 } from './ShiftListItem';
 
@@ -24,6 +29,10 @@ export interface ShiftGroup {
   figure?: string;
   shifts: readonly Shift[];
 }
+
+// In viewport heights. The window grows on the first scroll, so a period change renders few hidden rows.
+const IDLE_WINDOW_SIZE = 1.2;
+const SCROLLING_WINDOW_SIZE = 4;
 
 interface Props {
   groups: readonly ShiftGroup[];
@@ -42,8 +51,7 @@ function useItems(
   groups: readonly ShiftGroup[],
   variant: ShiftRowVariant,
 ): Item[] {
-  const { baseHeight, noteHeight } = useRowMetrics();
-  const headingHeight = useHeadingHeight();
+  const metrics = useRowMetrics();
   return useMemo(() => {
     const items: Item[] = [];
     let offset = 0;
@@ -52,16 +60,16 @@ function useItems(
         const isFirst = shift === shifts[0];
         const isLast = shift === shifts[shifts.length - 1];
         const height =
-          baseHeight +
-          (isFirst ? headingHeight : 0) +
-          (isLast ? 2 : 1) * BORDER_WIDTH +
-          (getVisibleNote(shift, variant) ? noteHeight : 0);
+          getRowHeight(shift, variant, metrics) +
+          (isFirst ? metrics.headingHeight : 0) +
+          (isLast ? 2 : 1) * BORDER_WIDTH;
         items.push({
           shift,
           variant,
           title: isFirst ? title : undefined,
           figure: isFirst ? figure : undefined,
           isLast,
+          metrics,
           offset,
           height,
         });
@@ -69,7 +77,7 @@ function useItems(
       }
     }
     return items;
-  }, [groups, variant, baseHeight, noteHeight, headingHeight]);
+  }, [groups, variant, metrics]);
 }
 
 function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
@@ -80,6 +88,7 @@ function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
       title={item.title}
       figure={item.figure}
       isLast={item.isLast}
+      metrics={item.metrics}
     />
   );
 }
@@ -98,6 +107,13 @@ export function ShiftList({
 }: Props): ReactNode {
   const items = useItems(groups, variant);
   const headerHeight = useRef(0);
+  const [scrolledItems, setScrolledItems] = useState<Item[]>();
+
+  function handleScroll(): void {
+    setScrolledItems(items);
+    onScroll?.();
+  }
+
   return (
     <FlatList
       data={items}
@@ -117,9 +133,11 @@ export function ShiftList({
           {header}
         </View>
       }
-      onScroll={onScroll}
+      onScroll={handleScroll}
       initialNumToRender={7}
-      windowSize={2}
+      windowSize={
+        scrolledItems === items ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE
+      }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,31 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Shift } from '../../core/shifts/shift';
 import { Divider } from '../../ui/components/Divider';
 import { SectionLabel } from '../../ui/components/SectionLabel';
 import { layout } from '../../ui/layout';
 import { useTheme } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
-import { useRowMetrics, type ShiftRowVariant } from './rowMetrics';
-import { ShiftRow } from './ShiftRow';
+import { ShiftRow, type ShiftRowProps } from './ShiftRow';
 
 export const BORDER_WIDTH = 1;
 
-export interface ShiftListItemProps {
-  shift: Shift;
-  variant: ShiftRowVariant;
+export interface ShiftListItemProps extends ShiftRowProps {
   /** Set on a group's first row, which renders the heading and the top of the card. */
   title?: string;
   figure?: string;
   isLast: boolean;
-}
-
-export function useHeadingHeight(): number {
-  const { type } = useTheme();
-  const { stacked } = useRowMetrics();
-  return (
-    space.xl + type.strong.lineHeight + (stacked ? type.eyebrow.lineHeight : 0)
-  );
 }
 
 /** One row of a group's card. */
@@ -35,14 +23,14 @@ export const ShiftListItem = memo(function ShiftListItem({
   title,
   figure,
   isLast,
+  metrics,
 }: ShiftListItemProps): ReactNode {
   const { fill, stroke } = useTheme();
-  const headingHeight = useHeadingHeight();
   const isFirst = title !== undefined;
   return (
     <View style={layout.column}>
       {isFirst && (
-        <View style={[styles.heading, { height: headingHeight }]}>
+        <View style={[styles.heading, { height: metrics.headingHeight }]}>
           <SectionLabel title={title} figure={figure} />
         </View>
       )}
@@ -56,7 +44,7 @@ export const ShiftListItem = memo(function ShiftListItem({
         ]}
       >
         {!isFirst && <Divider />}
-        <ShiftRow shift={shift} variant={variant} />
+        <ShiftRow shift={shift} variant={variant} metrics={metrics} />
       </View>
     </View>
   );

@@ -16,38 +16,43 @@ import { AppText } from '../../ui/components/AppText';
 import { Dot } from '../../ui/components/Dot';
 import { Touchable } from '../../ui/components/Touchable';
 import { layout } from '../../ui/layout';
-import { textWidth } from '../../ui/textWidth';
+import { estimateTextWidth } from '../../ui/textWidth';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useStackNavigation } from '../routes';
 import {
+  getRowHeight,
   getVisibleNote,
   ROW_PADDING,
-  useRowMetrics,
+  type RowMetrics,
   type ShiftRowVariant,
 } from './rowMetrics';
 
 const MAX_FIGURES_SHARE = 0.45;
+const DAY_NOTE_LINE_COUNT = 3;
 
-interface Props {
+export interface ShiftRowProps {
   shift: Shift;
   variant: ShiftRowVariant;
+  metrics: RowMetrics;
 }
 
-/** Every text is one line, which `useRowMetrics` relies on. */
+/** The line counts here must match `getRowHeight`. */
 export const ShiftRow = memo(function ShiftRow({
   shift,
   variant,
-}: Props): ReactNode {
+  metrics,
+}: ShiftRowProps): ReactNode {
+  const { isStacked, contentWidth, nameLineCounts } = metrics;
   const navigation = useStackNavigation();
   const { type } = useTheme();
-  const { stacked, contentWidth } = useRowMetrics();
   const symbol = useSymbol();
   const today = useToday();
   const job = useBook(book => findJob(book.jobs, shift.jobId));
 
   const name = job?.name ?? NO_JOB_NAME;
   const showsDate = variant !== 'day';
+  const nameLineCount = showsDate ? (nameLineCounts.get(shift.jobId) ?? 0) : 0;
   const title = showsDate ? formatDay(shift.date, 'weekday', today) : name;
   const summary = joinParts([
     shift.shiftType,
@@ -57,17 +62,17 @@ export const ShiftRow = memo(function ShiftRow({
   const note = getVisibleNote(shift, variant);
   const net = formatMoney(netOf(shift), symbol);
   const hourlyNet = perHour(netOf(shift), shift.hours);
-  const figuresWidth = stacked
+  const figuresWidth = isStacked
     ? contentWidth
     : contentWidth * MAX_FIGURES_SHARE;
-  const titleWidth = stacked
+  const textWidth = isStacked
     ? contentWidth
     : contentWidth -
       space.sm -
-      Math.min(figuresWidth, textWidth(net, type.strong));
+      Math.min(figuresWidth, estimateTextWidth(net, type.strong));
 
   const figures = (
-    <View style={!stacked && styles.alignEnd}>
+    <View style={!isStacked && styles.alignEnd}>
       <AppText variant="strong" tabular fitWidth={figuresWidth}>
         {net}
       </AppText>
@@ -84,19 +89,18 @@ export const ShiftRow = memo(function ShiftRow({
       testID="shift-row"
       aria-label={joinParts([title, detail, `net ${net}`, note], ', ')}
       onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
-      style={styles.row}
+      style={[
+        styles.row,
+        showsDate && { height: getRowHeight(shift, variant, metrics) },
+      ]}
     >
       <Dot color={job?.color} />
       <View style={layout.fill}>
-        <AppText
-          variant="strong"
-          numberOfLines={1}
-          fitWidth={showsDate ? titleWidth : undefined}
-        >
+        <AppText variant="strong" fitWidth={showsDate ? textWidth : undefined}>
           {title}
         </AppText>
-        {stacked && showsDate && (
-          <AppText variant="caption" color="soft" numberOfLines={1}>
+        {nameLineCount > 0 && (
+          <AppText variant="caption" color="soft" numberOfLines={nameLineCount}>
             {name}
           </AppText>
         )}
@@ -104,18 +108,21 @@ export const ShiftRow = memo(function ShiftRow({
           variant="caption"
           color="soft"
           numberOfLines={1}
-          fitWidth={stacked ? contentWidth : undefined}
+          fitWidth={textWidth}
         >
-          {stacked ? summary : detail}
+          {nameLineCount > 0 ? summary : detail}
         </AppText>
         {note ? (
-          <AppText variant="caption" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            numberOfLines={showsDate ? 1 : DAY_NOTE_LINE_COUNT}
+          >
             {note.replace(/\s+/g, ' ')}
           </AppText>
         ) : null}
-        {stacked && figures}
+        {isStacked && figures}
       </View>
-      {!stacked && figures}
+      {!isStacked && figures}
     </Touchable>
   );
 });

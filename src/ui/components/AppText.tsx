@@ -23,20 +23,22 @@ export function AppText({
   ...rest
 }: Props): ReactNode {
   const { type, ink } = useTheme();
+  const face = type[variant];
+  const fontSize =
+    fitWidth !== undefined && typeof rest.children === 'string'
+      ? fontSizeToFit(rest.children, face, fitWidth)
+      : face.fontSize;
   return (
     <Text
       {...rest}
       allowFontScaling={false}
       style={[
-        type[variant],
+        face,
         ink[color],
         variant === 'eyebrow' && styles.eyebrow,
         align && styles[align],
         tabular && styles.tabular,
-        fitWidth !== undefined &&
-          typeof rest.children === 'string' && {
-            fontSize: fontSizeToFit(rest.children, type[variant], fitWidth),
-          },
+        fontSize < face.fontSize && { fontSize },
         style,
       ]}
     />

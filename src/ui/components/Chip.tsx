@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { layout } from '../layout';
 import { useTheme } from '../theme';
-import { radius, space, type ColorName } from '../tokens';
+import { space, TOUCH_TARGET, type ColorName } from '../tokens';
 import { AppText } from './AppText';
 import { Dot } from './Dot';
 import { Icon, type IconName } from './Icon';
@@ -50,7 +50,7 @@ export function Chip({
       <AppText
         variant="control"
         color={ink}
-        numberOfLines={1}
+
         style={layout.shrink}
       >
         {label}
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 13,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    paddingVertical: 3,
+    borderRadius: TOUCH_TARGET / 2,
   },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { columnsToFit, textWidth } from '../textWidth';
+import { columnsToFit, estimateTextWidth } from '../textWidth';
 import { useTheme, useViewport } from '../theme';
 import { radius, space, TOUCH_TARGET } from '../tokens';
 import { AppText } from './AppText';
@@ -36,7 +36,9 @@ export function Segmented<Value>({
   const look = TONES[tone];
   const widest = Math.max(
     TOUCH_TARGET,
-    ...options.map(option => textWidth(option.label, type.control) + space.sm),
+    ...options.map(
+      option => estimateTextWidth(option.label, type.control) + space.sm,
+    ),
   );
   const columns = columnsToFit(options.length, widest, width ?? contentWidth);
   return (

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chunked } from '../../core/lists/lists';
-import { columnsToFit, textWidth } from '../textWidth';
+import { columnsToFit, estimateTextWidth } from '../textWidth';
 import { useTheme } from '../theme';
 import { space } from '../tokens';
 import { AppText } from './AppText';
@@ -46,8 +46,8 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
   const width = useCardWidth();
   const needs = stats.map(({ label, value }) =>
     Math.max(
-      textWidth(label, type.caption),
-      textWidth(value, type.strong) * SMALLEST_SHRINK,
+      estimateTextWidth(label, type.caption),
+      estimateTextWidth(value, type.strong) * SMALLEST_SHRINK,
     ),
   );
   const columns = columnsToFit(

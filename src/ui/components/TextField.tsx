@@ -6,7 +6,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { fontSizeToFit, textWidth } from '../textWidth';
+import { estimateTextWidth, fontSizeToFit } from '../textWidth';
 import { useTheme } from '../theme';
 import { space, type TextVariant } from '../tokens';
 import { AppText } from './AppText';
@@ -51,7 +51,7 @@ export function TextField({
   const face = { fontFamily, fontSize: Math.max(fontSize, 10) };
   const box = {
     ...insets,
-    paddingLeft: FIELD_PADDING + textWidth(prefix, face),
+    paddingLeft: FIELD_PADDING + estimateTextWidth(prefix, face),
     minHeight: insets.paddingTop + lineHeight + insets.paddingBottom,
   };
   return (

@@ -6,6 +6,7 @@ import { formatMoney } from '../../../core/money/formatMoney';
 import type { Shift } from '../../../core/shifts/shift';
 import { totalsOf } from '../../../core/totals/totals';
 import { useStackNavigation } from '../../../features/routes';
+import { useRowMetrics } from '../../../features/shifts/rowMetrics';
 import { ShiftRow } from '../../../features/shifts/ShiftRow';
 import { useSymbol } from '../../../stores/stores';
 import { AppText } from '../../../ui/components/AppText';
@@ -25,6 +26,7 @@ export function DayShifts({
   shifts: readonly Shift[];
 }): ReactNode {
   const navigation = useStackNavigation();
+  const metrics = useRowMetrics();
   const symbol = useSymbol();
   return (
     <>
@@ -38,7 +40,7 @@ export function DayShifts({
       />
       <RowGroup>
         {shifts.map((shift, index) => (
-          <ShiftRow key={index} shift={shift} variant="day" />
+          <ShiftRow key={index} shift={shift} variant="day" metrics={metrics} />
         ))}
         <Touchable
           aria-label={ADD_LABEL}

@@ -9,7 +9,7 @@ import { useSymbol } from '../../../stores/stores';
 import { Hint } from '../../../ui/components/Hint';
 import { FIELD_SIDES } from '../../../ui/components/TextField';
 import { layout } from '../../../ui/layout';
-import { textWidth } from '../../../ui/textWidth';
+import { estimateTextWidth } from '../../../ui/textWidth';
 import { useTheme, useViewport } from '../../../ui/theme';
 import type { TextVariant } from '../../../ui/tokens';
 import { fieldWidths } from '../fieldWidths';
@@ -53,13 +53,16 @@ function FieldRow({
             (field === 'hours' ? '' : prefix) +
             shownText(editing, field).padEnd(5, '0');
           const valueWidth =
-            textWidth(text, type[variant]) * SMALLEST_SHRINK[variant];
+            estimateTextWidth(text, type[variant]) * SMALLEST_SHRINK[variant];
           return {
             share,
             needs:
               Math.max(
                 valueWidth,
-                textWidth(shortLabel(editing.form, field), type.caption) * 0.9,
+                estimateTextWidth(
+                  shortLabel(editing.form, field),
+                  type.caption,
+                ) * 0.9,
               ) + FIELD_SIDES,
           };
         }),

@@ -4,7 +4,7 @@ import { focusField } from '../../../core/editor/editing';
 import { useKeepInView } from '../../../ui/components/FormScroll';
 import { Hint } from '../../../ui/components/Hint';
 import { FIELD_SIDES, TextField } from '../../../ui/components/TextField';
-import { textWidth } from '../../../ui/textWidth';
+import { estimateTextWidth } from '../../../ui/textWidth';
 import { useTheme, useViewport } from '../../../ui/theme';
 import {
   useEditForm,
@@ -28,7 +28,8 @@ export function NoteField(): ReactNode {
   const lines = (note || PROMPT)
     .split('\n')
     .reduce(
-      (sum, line) => sum + (Math.ceil(textWidth(line, type.body) / room) || 1),
+      (sum, line) =>
+        sum + (Math.ceil(estimateTextWidth(line, type.body) / room) || 1),
       0,
     );
   return (

@@ -9,7 +9,6 @@ import type { Option } from '../../../ui/components/choice';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Segmented } from '../../../ui/components/Segmented';
 import { Select } from '../../../ui/components/Select';
-import { useTheme } from '../../../ui/theme';
 
 const UNITS: Option<DayUnit>[] = [
   { value: 'day', label: 'Day' },
@@ -22,10 +21,10 @@ export const HomeBar = memo(function HomeBar(): ReactNode {
   const navigation = useStackNavigation();
   const { viewStore } = useStores();
   const unit = useView(view => view.unit);
-  const largeText = useTheme().fontScale > 1.15;
+
   return (
     <>
-      <View style={[styles.bar, largeText && styles.wrapping]}>
+      <View style={styles.bar}>
         <AppText
           role="heading"
           variant="heading"
@@ -55,7 +54,6 @@ export const HomeBar = memo(function HomeBar(): ReactNode {
 });
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
-  wrapping: { flexWrap: 'wrap' },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   name: { flexGrow: 1, flexShrink: 0 },
 });

@@ -29,7 +29,7 @@ function describeMismatches(
 
 export function ImportSummary({ plan, selection }: Props): ReactNode {
   const { shifts, jobs, mismatchedRows } = selection;
-  const { exactDuplicateCount } = plan;
+  const { exactDuplicateCount, rejectedRows } = plan;
   const symbol = useSymbol();
   const missingHoursCount = shifts.filter(
     shift => shift.hours === 0 && shift.hourlyRate > 0,
@@ -45,6 +45,13 @@ export function ImportSummary({ plan, selection }: Props): ReactNode {
           span
             ? `${formatRange(span)} · ${formatMoney(totalsOf(shifts).net, symbol)} net`
             : 'Your records stay as they are'
+        }
+      />
+      <Hint
+        kind="error"
+        text={
+          rejectedRows.length > 0 &&
+          `${countOf(rejectedRows.length, 'row')} will be left out. See why below.`
         }
       />
       <Hint

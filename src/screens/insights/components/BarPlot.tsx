@@ -53,7 +53,8 @@ export function BarPlot({
   const { colors } = useTheme();
 
   function renderBar({ bar, radius }: BarChartRenderBarProps): ReactNode {
-    const positiveColor = bar.xValue === leaderId ? colors.gold : colors.shade2;
+    const positiveColor =
+      bar.xValue === leaderId ? colors.gold : colors.chartBar;
     return (
       <Rect
         x={bar.x}

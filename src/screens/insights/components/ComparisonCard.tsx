@@ -23,6 +23,7 @@ import { Segmented } from '../../../ui/components/Segmented';
 import { Select } from '../../../ui/components/Select';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { layout } from '../../../ui/layout';
+import { useIsCompact } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 import { ColumnChart } from './ColumnChart';
 import { RowChart } from './RowChart';
@@ -62,6 +63,7 @@ export function ComparisonCard({
   const today = useToday();
   const weekStart = useWeekStart();
   const symbol = useSymbol();
+  const isCompact = useIsCompact();
   const cardWidth = useCardWidth();
   const [dimension, setDimension] = useState<Dimension>('weekday');
   const [metric, setMetric] = useState<Metric>('perShift');
@@ -86,7 +88,7 @@ export function ComparisonCard({
   ]);
   const finding = describeFinding(averages, { dimension, metric }, symbol);
   const isPerHour = metric === 'perHour';
-  const Chart = dimension === 'job' ? RowChart : ColumnChart;
+  const Chart = isCompact || dimension === 'job' ? RowChart : ColumnChart;
 
   return (
     <Card style={styles.card}>
