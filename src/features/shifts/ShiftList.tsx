@@ -39,6 +39,7 @@ interface Props {
   variant?: ShiftRowVariant;
   header?: ReactNode;
   onScroll?(): void;
+  onEndReached?(): void;
 }
 
 interface Item extends ShiftListItemProps {
@@ -104,6 +105,7 @@ export function ShiftList({
   variant = 'dated',
   header,
   onScroll,
+  onEndReached,
 }: Props): ReactNode {
   const items = useItems(groups, variant);
   const headerHeight = useRef(0);
@@ -134,6 +136,7 @@ export function ShiftList({
         </View>
       }
       onScroll={handleScroll}
+      onEndReached={onEndReached}
       initialNumToRender={7}
       windowSize={
         scrolledItems === items ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE
