@@ -15,6 +15,7 @@ import {
 } from '../core/book/changes';
 import type { Timestamp } from '../core/dates/clock';
 import { checkShiftCount } from '../core/files/limits';
+import type { OnProgress } from '../core/lists/slices';
 import { isUnchangedSinceReplace } from '../core/snapshots/snapshot';
 import { writeSnapshot } from '../core/snapshots/snapshotFiles';
 import type { Services } from '../services/services';
@@ -50,6 +51,7 @@ export function createBulkChangeStore(
   { files, clock, repository }: Services,
   bookStore: BookStore,
   snapshotStore: SnapshotStore,
+  onProgress: OnProgress,
 ): BulkChangeStore {
   const store = createStore<BulkChangeState>(() => ({ undoPoint: null }));
 
@@ -65,6 +67,7 @@ export function createBulkChangeStore(
     if (!hasRecords(book) || isUnchangedSinceReplace(book)) return;
     await writeSnapshot(files, {
       kind: 'pre-restore',
+      onProgress,
       book,
       createdAt: getNow(),
     });

@@ -37,7 +37,12 @@ export function createStores(services: Services): Stores {
     viewStore,
     taskStore,
     snapshotStore,
-    bulkChangeStore: createBulkChangeStore(services, bookStore, snapshotStore),
+    bulkChangeStore: createBulkChangeStore(
+      services,
+      bookStore,
+      snapshotStore,
+      taskStore.reportProgress,
+    ),
     restoreStore: createRestoreStore(services, bookStore, taskStore),
     importStore: createImportStore(services, bookStore, taskStore),
     premiumStore: createPremiumStore(services, bookStore, viewStore),

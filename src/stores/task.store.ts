@@ -8,6 +8,7 @@ export interface TaskState {
 }
 
 export interface TaskStore extends StoreApi<TaskState> {
+  reportProgress: OnProgress;
   /** Runs one long task at a time. Resolves to null without calling `task` while another is running. */
   runTask<Result>(
     label: string,
@@ -17,13 +18,15 @@ export interface TaskStore extends StoreApi<TaskState> {
 
 export function createTaskStore(): TaskStore {
   const store = createStore<TaskState>(() => ({ label: null, fraction: 0 }));
+  const reportProgress: OnProgress = fraction => store.setState({ fraction });
   return {
     ...store,
+    reportProgress,
     async runTask(label, task) {
       if (store.getState().label !== null) return null;
       store.setState({ label, fraction: 0 });
       try {
-        return await task(fraction => store.setState({ fraction }));
+        return await task(reportProgress);
       } finally {
         store.setState({ label: null });
       }

@@ -13,7 +13,7 @@ const DIMENSION_NOUNS: Record<Dimension, string> = {
   shiftType: 'shift types',
   job: 'jobs',
 };
-export const METRIC_UNITS: Record<Metric, string> = {
+const METRIC_UNITS: Record<Metric, string> = {
   perShift: 'a shift',
   perHour: 'an hour',
 };

@@ -2,6 +2,7 @@ import { serializeBackup } from '../backup/serializeBackup';
 import type { Book } from '../book/book';
 import type { Timestamp } from '../dates/clock';
 import type { FileStore } from '../files/files';
+import type { OnProgress } from '../lists/slices';
 import {
   formatSnapshotName,
   parseSnapshotName,
@@ -21,6 +22,7 @@ export interface SnapshotRequest {
   createdAt: Timestamp;
   /** Checked before each chunk. Returning true rejects the write with `SnapshotAbortedError`. */
   shouldAbort?(): boolean;
+  onProgress?: OnProgress;
 }
 
 export class SnapshotAbortedError extends Error {}
@@ -38,8 +40,9 @@ function* serializeSnapshot({
   book,
   createdAt,
   shouldAbort,
+  onProgress,
 }: SnapshotRequest): Generator<string> {
-  for (const chunk of serializeBackup(book, createdAt)) {
+  for (const chunk of serializeBackup(book, createdAt, onProgress)) {
     if (shouldAbort?.())
       throw new SnapshotAbortedError(`Snapshot aborted: kind=${kind}`);
     yield chunk;

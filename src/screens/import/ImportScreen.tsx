@@ -3,10 +3,8 @@ import { useStore } from 'zustand';
 import { findColumns } from '../../core/import/columnRoles';
 import { selectImport } from '../../core/import/selectImport';
 import { countOf } from '../../core/text/text';
-import { useRestoreActions } from '../../features/backup/useRestoreActions';
+import { useBulkChangeSubmit } from '../../features/backup/useBulkChangeSubmit';
 import { jobOptions, NO_JOB_OPTION } from '../../features/jobs/useJobFilter';
-import { useStackNavigation } from '../../features/routes';
-import { showBackgroundToast } from '../../stores/backgroundToast';
 import type { PendingImport } from '../../stores/import.store';
 import { useBook, useIsTaskRunning, useStores } from '../../stores/stores';
 import { Button } from '../../ui/components/Button';
@@ -16,7 +14,6 @@ import { Page } from '../../ui/components/Page';
 import { ProgressBar } from '../../ui/components/ProgressBar';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { SelectRow } from '../../ui/components/SelectRow';
-import { showFailure } from '../../ui/toast/toast';
 import { ColumnList } from './components/ColumnList';
 import { ImportQuestions } from './components/ImportQuestions';
 import { ImportRowLists } from './components/ImportRowLists';
@@ -28,9 +25,8 @@ function ImportForm({
   table,
   initialOptions,
 }: PendingImport): ReactNode {
-  const navigation = useStackNavigation();
-  const { bulkChangeStore, taskStore, viewStore } = useStores();
-  const { undoBulkChange } = useRestoreActions();
+  const { bulkChangeStore } = useStores();
+  const submitBulkChange = useBulkChangeSubmit();
   const isBusy = useIsTaskRunning();
   const jobs = useBook(book => book.jobs);
   const [options, setOptions] = useState(initialOptions);
@@ -46,14 +42,13 @@ function ImportForm({
     column => column.header,
   );
 
-  async function applyImport(): Promise<void> {
+  function submitImport(): void {
     if (!selection) return;
-    await bulkChangeStore.mergeRecords(selection, 'import');
-    showBackgroundToast(viewStore, {
-      title: `${countOf(selection.shifts.length, 'shift')} imported`,
-      onUndo: undoBulkChange,
+    submitBulkChange({
+      progressLabel: 'Importing',
+      successTitle: `${countOf(selection.shifts.length, 'shift')} imported`,
+      applyChange: () => bulkChangeStore.mergeRecords(selection, 'import'),
     });
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -65,9 +60,7 @@ function ImportForm({
           label="Import"
           disabled={!selection?.shifts.length}
           busy={isBusy}
-          onPress={() =>
-            void taskStore.runTask('Importing', applyImport).catch(showFailure)
-          }
+          onPress={submitImport}
         />
       }
     >

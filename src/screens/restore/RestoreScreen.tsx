@@ -8,9 +8,7 @@ import { hasRecords, type Book } from '../../core/book/book';
 import { localDay } from '../../core/dates/day';
 import { formatDay } from '../../core/dates/formatDay';
 import { countOf, joinParts } from '../../core/text/text';
-import { useRestoreActions } from '../../features/backup/useRestoreActions';
-import { useStackNavigation } from '../../features/routes';
-import { showBackgroundToast } from '../../stores/backgroundToast';
+import { useBulkChangeSubmit } from '../../features/backup/useBulkChangeSubmit';
 import type { PendingRestore } from '../../stores/restore.store';
 import { useBook, useIsTaskRunning, useStores } from '../../stores/stores';
 import { AppText } from '../../ui/components/AppText';
@@ -22,7 +20,6 @@ import { Hint } from '../../ui/components/Hint';
 import { Page } from '../../ui/components/Page';
 import { RadioList } from '../../ui/components/RadioList';
 import { SectionLabel } from '../../ui/components/SectionLabel';
-import { showFailure } from '../../ui/toast/toast';
 
 const MERGE_OPTION: Option<RestoreMode> = {
   value: 'merge',
@@ -50,9 +47,8 @@ function RestoreForm({
   pendingRestore: PendingRestore;
 }): ReactNode {
   const { backup, salvagedBook, sourceFileName } = pendingRestore;
-  const navigation = useStackNavigation();
-  const { bulkChangeStore, taskStore, viewStore } = useStores();
-  const { undoBulkChange } = useRestoreActions();
+  const { bulkChangeStore } = useStores();
+  const submitBulkChange = useBulkChangeSubmit();
   const isBusy = useIsTaskRunning();
   const book = useBook(current => salvagedBook ?? current);
   const [mode, setMode] = useState(getDefaultMode(pendingRestore, book));
@@ -61,18 +57,11 @@ function RestoreForm({
     [book, backup, mode],
   );
 
-  async function applyRestore(): Promise<void> {
-    if (salvagedBook) await bulkChangeStore.recoverRecords(backup);
-    else if (mode === 'merge')
-      await bulkChangeStore.mergeRecords(backup, 'restore');
-    else await bulkChangeStore.replaceRecords(backup, sourceFileName);
-    showBackgroundToast(viewStore, {
-      title: 'Backup restored',
-      onUndo: salvagedBook ? undefined : undoBulkChange,
-    });
-    // After onboarding or recovery the whole navigator is replaced instead.
-    const staysInNavigator = book.install.onboarded && !salvagedBook;
-    if (staysInNavigator && navigation.isFocused()) navigation.goBack();
+  function applyChange(): Promise<void> {
+    if (salvagedBook) return bulkChangeStore.recoverRecords(backup);
+    if (mode === 'merge')
+      return bulkChangeStore.mergeRecords(backup, 'restore');
+    return bulkChangeStore.replaceRecords(backup, sourceFileName);
   }
 
   return (
@@ -86,7 +75,11 @@ function RestoreForm({
           disabled={!mode}
           busy={isBusy}
           onPress={() =>
-            void taskStore.runTask('Restoring', applyRestore).catch(showFailure)
+            submitBulkChange({
+              progressLabel: 'Restoring',
+              successTitle: 'Backup restored',
+              applyChange,
+            })
           }
         />
       }
