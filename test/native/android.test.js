@@ -35,6 +35,14 @@ it('restores no fragments, and lets Back reach JavaScript', () => {
   expect(application['android:enableOnBackInvokedCallback']).toBe('false');
 });
 
+it('locks phones to portrait and lets tablets rotate', () => {
+  const [activity] = attributesOf(manifest, 'activity');
+  expect(kotlin('MainActivity')).toMatch(
+    /< TABLET_MIN_WIDTH_DP\) \{\s+requestedOrientation = \S+_PORTRAIT\n/,
+  );
+  expect(activity['android:screenOrientation']).toBeUndefined();
+});
+
 it('signs a release only with keys from Gradle properties', () => {
   expect(gradle.match(/signingConfigs\.\w+/g)).toEqual([
     'signingConfigs.release',
