@@ -63,3 +63,29 @@ test('an import can be undone', async ({ app }) => {
   await app.tap('Import', 'Undo');
   await expect(app.text('No shifts in these dates')).toBeVisible();
 });
+
+test('a double tap on Import does not reach Undo', async ({ app }) => {
+  await chooseFixture(app, 'app-with-spaces.csv');
+  await app
+    .control('Import')
+    .dblclick({ position: { x: 325, y: 25 }, delay: 100 });
+  await expect(app.text('Aug 14 – 16, 2025 · 2 shifts')).toBeVisible();
+});
+
+for (const [timestamp, expectedDate] of [
+  ['2026-03-14T02:30:00Z', 'Mar 13'],
+  ['2026-03-14T00:00:00Z', 'Mar 14'],
+]) {
+  test(`in Chicago, ${timestamp} is imported as ${expectedDate}`, async ({
+    app,
+  }) => {
+    await app.chooseFile('Import CSV', `Date,Cash\n${timestamp},10`);
+    await expect(app.text(`${expectedDate}, 2026 · $10.00 net`)).toBeVisible();
+  });
+}
+
+test('dates without a year take the chosen one', async ({ app }) => {
+  await app.chooseFile('Import CSV', 'Date,Cash\n13-Mar,10');
+  await app.tap('Year', '2025');
+  await expect(app.text('Mar 13, 2025 · $10.00 net')).toBeVisible();
+});

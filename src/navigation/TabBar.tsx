@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { memo, useContext, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useIsExportOverdue } from '../features/backup/useIsExportOverdue';
 import type { TabRoutes } from '../features/routes';
 import { AppText } from '../ui/components/AppText';
@@ -37,7 +37,8 @@ const Tab = memo(function Tab({
   const color = selected ? 'tabOn' : 'tabOff';
   return (
     <Touchable
-      role="tab"
+      // iOS has no accessibility trait for the role "tab".
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
       aria-label={showsBadge ? `${name}, backup due` : name}
       onPress={() => navigation.navigate(name)}

@@ -98,7 +98,13 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
 
   return {
     ...store,
-    readClock: () => setState(days()),
+    readClock() {
+      const currentDays = days();
+      // A day selected last night must not become the date of tonight's shift.
+      if (currentDays.workingDay !== getState().workingDay)
+        setState({ homeDay: null, calendarDay: null });
+      setState(currentDays);
+    },
     setUnit: unit => setState({ unit }),
     setJobFilter: jobFilter => setState({ jobFilter }),
     showOnHome,

@@ -24,7 +24,9 @@ test.each([
   ['Tips/Sales', 'ignored'],
   ['Tips per hour', 'ignored'],
 ])('the header %j has the role %s', async (header, expectedRole) => {
-  expect((await importCsv(createCsv(header, '5'))).roles[1]).toBe(expectedRole);
+  expect(
+    (await importCsv(createCsv(`${header},Total tips`, '5,5'))).roles[1],
+  ).toBe(expectedRole);
 });
 
 test.each([
@@ -47,6 +49,16 @@ test.each([
     'never repeats',
     PAY_QUESTION,
     ['Rate,Hours,Cash', '31,5,10', '18,5,10', '27,5,10', '44,5,10'],
+  ],
+  [
+    'is tips ÷ hours without cents',
+    'ignored',
+    ['Hourly,Hours,Cash', '$31,6,183', '$23,5.5,125'],
+  ],
+  [
+    'repeats only where the hours repeat',
+    PAY_QUESTION,
+    ['Hourly Pay,Hours,Cash', '42,6,180', '42,6,125', '35,5,125'],
   ],
   [
     'is a constant rate',
@@ -105,6 +117,12 @@ test.each([
     { tipOut: 500 },
   ],
   [
+    'only the total of partial card tips',
+    ['Credit Tips,Debit Tips,Total Card Tips', '100,40,140'],
+    { cardTips: 14_000 },
+  ],
+  ['hours from a time span', ['Hours', '4pm - 10:30pm'], { hours: 6.5 }],
+  [
     'the rate from wages and hours',
     ['Hours,Wages', '5,62.50'],
     { hourlyRate: 1250 },
@@ -127,6 +145,7 @@ test.each([
 
 test.each([
   ['Times need AM or PM (10:00 to 2:00)', ['Start,End', '10:00,2:00']],
+  ['It is a total, not a shift', ['Job,Cash', 'Week total,500']],
   ['Cash tips is negative (-5)', ['Cash', '-5']],
   ['Wages without hours (60.00)', ['Hours,Hourly rate,Wages', ',12,60']],
   ['More cells than the header has', ['Cash,Card', '1,104.10,20']],
@@ -159,4 +178,44 @@ test('a file without a header is imported once its columns are assigned', async 
     roles: { 'Column 2': 'cashTips' },
   });
   expect(shifts.map(shift => shift.cashTips)).toEqual([5000, 6000]);
+});
+
+test.each([
+  [
+    ['Net Tips,Hours', '120,6'],
+    ['cashTips', 'cardTips', 'ignored'],
+  ],
+  [
+    ['Take Home,Hours', '120,6'],
+    ['cashTips', 'cardTips', 'total'],
+  ],
+  [
+    ['Out,Cash', '20,90'],
+    ['tipOut', 'endTime'],
+  ],
+  [
+    ['Total Tips,Card,Tip Out', '120,140,20'],
+    ['totalTips', 'ignored'],
+  ],
+])(
+  'the first column of %j is a question',
+  async (lines, expectedCandidates) => {
+    expect((await importCsv(createCsv(...lines))).roles[1]).toEqual(
+      expectedCandidates,
+    );
+  },
+);
+
+test('running totals are not imported', async () => {
+  const { roles } = await importCsv(
+    createCsv('Hours,Total Hours,Cash,Total Tips', '6,6,40,40', '5,11,20,60'),
+  );
+  expect(roles).toEqual(['date', 'hours', 'ignored', 'cashTips', 'ignored']);
+});
+
+test('of two unnamed date columns, the more varied one is the date', async () => {
+  const { roles } = await importCsv(
+    'Week Ending,Day,Cash\n3/15/26,3/13/26,10\n3/15/26,3/14/26,20',
+  );
+  expect(roles).toEqual(['ignored', 'date', 'cashTips']);
 });

@@ -44,7 +44,7 @@ test.each([
   ],
   [
     'days off',
-    'Date,Cash,Total\n2026-03-01,10,10\n2026-03-02,20,20\n2026-03-03,,$0.00\n2026-03-04,OFF,',
+    'Date,Cash,Total\n2026-03-01,10,10\n2026-03-02,20,20\n2026-03-03,,$0.00\n2026-03-04,OFF,\n2026-03-05,$ -,0',
   ],
   [
     'a dated title',
@@ -141,5 +141,40 @@ test('a placeholder in the job column creates no job', async () => {
   expect(await importCsv('Date,Job,Cash\n2026-03-01,N/A,10')).toMatchObject({
     jobs: [],
     shifts: [{ jobId: null }],
+  });
+});
+
+test('a hand-typed note may start with a quoted word', async () => {
+  const { shifts } = await importCsv(
+    'Date,Note,Cash\n2026-03-01,"VIP" table,10',
+  );
+  expect(shifts).toMatchObject([{ note: '"VIP" table', cashTips: 1000 }]);
+});
+
+test('a file imported into one job adds nothing to another', async () => {
+  const text = 'Date,Hours,Cash\n2026-03-01,6,40';
+  const { book } = await importCsv(text, {
+    book: aBook(),
+    defaultJobId: bistro.id,
+  });
+  expect((await importCsv(text, { book, defaultJobId: null })).shifts).toEqual(
+    [],
+  );
+});
+
+describe('dates without a year', () => {
+  test('block the import until the year is given', async () => {
+    expect(await importCsv('Date,Cash\n13-Mar,10')).toHaveProperty('blocker');
+  });
+
+  test.each([
+    ['oldest first', '30-Dec,10\n2-Jan,20', 2025],
+    ['newest first', '1/2,20\n12/30,10', 2026],
+  ])('cross New Year when listed %s', async (_name, rows, firstYear) => {
+    const { shifts } = await importCsv(`Date,Cash\n${rows}`, { firstYear });
+    expect(shifts.map(shift => shift.date)).toEqual([
+      '2025-12-30',
+      '2026-01-02',
+    ]);
   });
 });

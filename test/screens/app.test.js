@@ -115,3 +115,18 @@ test('a crash in one screen leaves the others usable', async () => {
   expect(screen.getByTestId('total-net')).toHaveTextContent('$19.00');
   spies.forEach(spy => spy.mockRestore());
 });
+
+test('Add shift uses the day selected on the calendar', async () => {
+  await renderApp({ book: aBook() });
+  await pressEach('Calendar', /January 2,/, 'Add shift');
+  expect(screen.getByLabelText('Date, Sat, Jan 2')).toBeOnTheScreen();
+});
+
+test('the selected day is reset on the next working day', async () => {
+  const { clock } = await renderApp({ book: aBook() });
+  await pressEach('Calendar', /January 2,/);
+  clock.advanceDays(1);
+  await resume();
+  await press('Add shift');
+  expect(screen.getByLabelText('Date, Today, Jan 8')).toBeOnTheScreen();
+});

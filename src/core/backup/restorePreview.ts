@@ -1,6 +1,7 @@
 import type { Book } from '../book/book';
+import { findJob } from '../jobs/job';
 import { findShift } from '../shifts/history';
-import { countOf, formatCount } from '../text/text';
+import { countOf, formatCount, joinParts } from '../text/text';
 import { winsMerge, type Backup } from './backup';
 
 export type RestoreMode = 'replace' | 'merge';
@@ -19,7 +20,10 @@ function previewReplace({ history }: Book, backup: Backup): RestorePreview {
   }).length;
   const lostCount = history.count - retainedCount;
   return {
-    summary: `Replaces your ${countOf(history.count, 'shift')} with ${formatCount(backup.shifts.length)}`,
+    summary:
+      history.count === 0
+        ? `Restores ${countOf(backup.shifts.length, 'shift')}`
+        : `Replaces your ${countOf(history.count, 'shift')} with ${formatCount(backup.shifts.length)}`,
     detail: 'Jobs, goals, week start and currency come from the backup too.',
     warning:
       lostCount > 0
@@ -28,7 +32,10 @@ function previewReplace({ history }: Book, backup: Backup): RestorePreview {
   };
 }
 
-function previewMerge({ history }: Book, backup: Backup): RestorePreview {
+function previewMerge({ history, jobs }: Book, backup: Backup): RestorePreview {
+  const addedJobNames = backup.jobs
+    .filter(job => !findJob(jobs, job.id))
+    .map(job => job.name);
   let addedCount = 0;
   let updatedCount = 0;
   for (const shift of backup.shifts) {
@@ -38,7 +45,15 @@ function previewMerge({ history }: Book, backup: Backup): RestorePreview {
   }
   return {
     summary: `Adds ${countOf(addedCount, 'shift')} and updates ${formatCount(updatedCount)}`,
-    detail: `You will have ${countOf(history.count + addedCount, 'shift')}. Your settings stay as they are.`,
+    detail: joinParts(
+      [
+        `You will have ${countOf(history.count + addedCount, 'shift')}.`,
+        addedJobNames.length > 0 &&
+          `It adds ${countOf(addedJobNames.length, 'job')} beside yours: ${addedJobNames.join(', ')}.`,
+        'Your settings stay as they are.',
+      ],
+      ' ',
+    ),
     warning: null,
   };
 }

@@ -22,6 +22,7 @@ const CANDIDATES: ColumnRole[] = ['hourlyRate', 'wages', 'ignored'];
 const TOLERANCE_CENTS = 2;
 const RELATIVE_TOLERANCE = 0.002;
 const MIN_DISTINCT_VALUES = 3;
+const MAX_TYPICAL_RATE = 5000;
 
 // Files round hours to two decimals, so recomputed amounts differ slightly.
 function isClose(actual: number, expected: number): boolean {
@@ -58,20 +59,42 @@ function includesTips(sample: PaySample): boolean {
     ...otherValues,
     ...otherValues.map(rate => rate * hours),
   ];
-  return [value * hours, value].some(
-    income =>
-      (total !== null && isClose(income, total)) ||
-      possibleWages.some(wages => isWagesPlusTips(income, wages, sample)),
+  const incomes = possibleWages.flatMap(wages => [
+    wages + sample.tips,
+    wages + sample.tips - sample.tipOut,
+  ]);
+  if (total !== null) incomes.push(total);
+  // A spreadsheet may show the derived figure without cents.
+  const equalsValue = (cents: number): boolean =>
+    isClose(value, cents) || Math.round(cents / 100) * 100 === value;
+  return incomes.some(
+    income => equalsValue(income / hours) || equalsValue(income),
   );
 }
 
-function isConstant(
+/** The share of `samples` whose `getValue` equals the median. */
+function measureConstancy(
+  samples: PaySample[],
+  getValue: (sample: PaySample) => number,
+): number {
+  const values = samples.map(getValue).sort((a, b) => a - b);
+  const median = values[Math.floor(values.length / 2)];
+  if (median === undefined) return 1;
+  return values.filter(value => isClose(value, median)).length / values.length;
+}
+
+/** Whether `getValue` is mostly constant, and more so than the column's own value. */
+function explainsVariation(
   samples: PaySample[],
   getValue: (sample: PaySample) => number,
 ): boolean {
-  const values = samples.map(getValue).sort((a, b) => a - b);
-  const median = values[Math.floor(values.length / 2)] ?? 0;
-  return holdsForMost(samples, sample => isClose(getValue(sample), median));
+  return (
+    measureConstancy(samples, getValue) >
+    Math.max(
+      0.5,
+      measureConstancy(samples, sample => sample.value),
+    )
+  );
 }
 
 /**
@@ -103,27 +126,34 @@ export function classifyPayColumn(
     return RATE_HEADER.test(name) ? ['hourlyRate'] : CANDIDATES;
   }
 
-  const isStable =
-    distinctCount <= 1 || isConstant(samples, sample => sample.value);
-  if (!isStable && isConstant(samples, sample => sample.value / sample.hours))
+  if (explainsVariation(samples, sample => sample.value / sample.hours))
     return PER_HOUR_HEADER.test(name) ? CANDIDATES : ['wages'];
   const followsTips =
-    isConstant(
+    explainsVariation(
       samples,
       ({ value, tips, tipOut, hours }) => value - (tips - tipOut) / hours,
     ) ||
-    isConstant(
+    explainsVariation(
       samples,
       ({ value, tips, tipOut, hours }) => (value - tips + tipOut) / hours,
     );
-  if (!isStable && followsTips) return CANDIDATES;
+  if (followsTips) return CANDIDATES;
 
   const hoursVary = new Set(samples.map(sample => sample.hours)).size > 1;
   if (WAGES_HEADER.test(name))
     return distinctCount === 1 && hoursVary ? CANDIDATES : ['wages'];
   // A real hourly rate repeats from shift to shift.
   const rarelyRepeats =
-    distinctCount > Math.max(MIN_DISTINCT_VALUES, samples.length / 2);
-  const isNamedAsRate = RATE_HEADER.test(name) || PER_HOUR_HEADER.test(name);
-  return isNamedAsRate && !rarelyRepeats ? ['hourlyRate'] : CANDIDATES;
+    distinctCount >= MIN_DISTINCT_VALUES && distinctCount > samples.length / 2;
+  if (RATE_HEADER.test(name))
+    return rarelyRepeats && distinctCount > MIN_DISTINCT_VALUES
+      ? CANDIDATES
+      : ['hourlyRate'];
+  const isUnusuallyHigh = holdsForMost(
+    samples,
+    sample => sample.value > MAX_TYPICAL_RATE,
+  );
+  return PER_HOUR_HEADER.test(name) && !rarelyRepeats && !isUnusuallyHigh
+    ? ['hourlyRate']
+    : CANDIDATES;
 }

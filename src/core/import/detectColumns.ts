@@ -10,6 +10,8 @@ import { getCellValue, type Table, type TableRow } from './parseTable';
 import { parseDuration, parseTime } from './parseTime';
 
 const SAMPLE_ROW_COUNT = 200;
+const RUNNING_TOTAL_ROW_COUNT = 3;
+const TIPS_KINDS: HeaderKind[] = ['cashTips', 'cardTips', 'totalTips', 'tips'];
 // "Bar tip out" and "Busser tip out" are parts of one amount.
 const ADDITIVE_KINDS: HeaderKind[] = [
   'cardTips',
@@ -26,12 +28,34 @@ function sampleRows({ rows }: Table): TableRow[] {
   return rows.filter((_row, index) => index % stride === 0);
 }
 
+/** Whether a column is the cumulative sum of another one. */
+function isRunningTotal(
+  { headers, rows }: Table,
+  columnIndex: number,
+): boolean {
+  const readAmounts = (index: number): Cents[] =>
+    rows
+      .slice(0, RUNNING_TOTAL_ROW_COUNT)
+      .map(row => parseMoney(getCellValue(row, index), '.') ?? 0);
+  const totals = readAmounts(columnIndex);
+  if (new Set(totals.filter(Boolean)).size < 2) return false;
+  return headers.some((_header, index) =>
+    readAmounts(index).every(
+      (amount, rowIndex) =>
+        amount + (totals[rowIndex - 1] ?? 0) === totals[rowIndex],
+    ),
+  );
+}
+
 /** Where several headers have one kind, only the most specific keeps it. */
-function matchHeaders(headers: string[]): ColumnKinds {
-  const matches = headers.map((header, index) => ({
+function matchHeaders(table: Table): ColumnKinds {
+  const matches = table.headers.map((header, index) => ({
     index,
     name: normalizeHeader(header),
-    match: matchHeader(header),
+    match:
+      /total/i.test(header) && isRunningTotal(table, index)
+        ? undefined
+        : matchHeader(header),
   }));
   return matches.map(({ index, name, match }) => {
     if (!match) return undefined;
@@ -89,6 +113,13 @@ function classifyTipsColumn(
   const missingRoles = (['cashTips', 'cardTips'] as const).filter(
     role => !kinds.includes(role),
   );
+  // The missing part can be derived only if the total is before tip out.
+  if (
+    kind === 'totalTips' &&
+    missingRoles.length === 1 &&
+    kinds.includes('tipOut')
+  )
+    return ['totalTips', 'ignored'];
   if (kind === 'totalTips')
     return missingRoles.length === 2 && !kinds.includes('tips')
       ? missingRoles
@@ -100,21 +131,33 @@ function classifyTipsColumn(
   ];
 }
 
-function containsDates(rows: TableRow[], columnIndex: number): boolean {
+/** The number of distinct values in a column, or 0 unless most of those with digits pass `isValid`. */
+function countValidValues(
+  rows: TableRow[],
+  columnIndex: number,
+  isValid: (text: string) => boolean,
+): number {
   const texts = rows
     .map(row => getCellValue(row, columnIndex))
     .filter(text => /\d/.test(text));
-  return texts.filter(looksLikeDate).length > texts.length / 2;
+  const validTexts = texts.filter(isValid);
+  return validTexts.length > texts.length / 2 ? new Set(validTexts).size : 0;
 }
 
 /** Assigns a role, or candidate roles, to each column. Throws an `invalidCsv` failure if none has dates. */
 export function detectColumns(table: Table): Column[] {
   const rows = sampleRows(table);
-  const kinds = matchHeaders(table.headers);
+  const kinds = matchHeaders(table);
+  const hasTipsColumn = TIPS_KINDS.some(kind => kinds.includes(kind));
   if (!kinds.includes('date')) {
-    const dateIndex = kinds.findIndex((_kind, index) =>
-      containsDates(rows, index),
+    // The shift date varies more than a "Week ending" or "Pay date" column.
+    const dateCounts = kinds.map((_kind, index) =>
+      countValidValues(rows, index, looksLikeDate),
     );
+    const startIndex = kinds.indexOf('startTime');
+    const dateIndex = dateCounts[startIndex]
+      ? startIndex
+      : dateCounts.indexOf(Math.max(1, ...dateCounts));
     if (dateIndex < 0)
       throw new Failure('invalidCsv', 'There is no date column.');
     // A start timestamp keeps its role and supplies the date as well.
@@ -125,6 +168,15 @@ export function detectColumns(table: Table): Column[] {
     const kind = kinds[index];
     if (kind === 'tips' || kind === 'totalTips')
       return classifyTipsColumn(kind, kinds);
+    const mayHoldTips =
+      !hasTipsColumn && (kind === undefined || kind === 'total');
+    if (
+      mayHoldTips &&
+      countValidValues(rows, index, text => parseMoney(text, '.') !== null) > 0
+    )
+      return ['cashTips', 'cardTips', kind ?? 'ignored'];
+    if (normalizeHeader(header) === 'out' && !kinds.includes('startTime'))
+      return ['tipOut', 'endTime'];
     if (kind !== 'pay') return [kind ?? 'ignored'];
     if (table.isOwnExport) return [header === 'wages' ? 'wages' : 'hourlyRate'];
     return classifyPayColumn(header, collectPaySamples(rows, kinds, index));

@@ -3,7 +3,9 @@ import type { Group } from '../lists/lists';
 import type { DecimalMark } from '../money/writtenNumber';
 import { findColumns, type Column, type ColumnRole } from './columnRoles';
 import {
+  appendYear,
   detectDateOrders,
+  lacksYear,
   looksLikeDate,
   parseDate,
   type DateOrder,
@@ -33,6 +35,8 @@ export interface FileFormat {
   dateOrders: Group<DateOrder>;
   /** A date to quote in that question. */
   exampleDate: string;
+  /** The first date, if no date in the file has a year. The user must then give its year. */
+  firstYearlessDate: string | undefined;
   /** Null means that the user must choose. */
   decimalMark: DecimalMark | null;
   exampleAmount: string;
@@ -61,7 +65,13 @@ export function detectFileFormat(
     return [...texts];
   }
 
-  const dateTexts = collectTexts([getDateColumn(columns)]);
+  const writtenDates = collectTexts([getDateColumn(columns)]);
+  const firstYearlessDate = writtenDates.some(looksLikeDate)
+    ? undefined
+    : writtenDates.find(lacksYear);
+  const dateTexts = firstYearlessDate
+    ? writtenDates.map(text => appendYear(text))
+    : writtenDates;
   const dateOrders = detectDateOrders(dateTexts, today);
   const isValidInEveryOrder = (text: string): boolean =>
     new Set(dateOrders.flatMap(order => parseDate(text, order) ?? [])).size ===
@@ -70,9 +80,8 @@ export function detectFileFormat(
   return {
     dateOrders,
     exampleDate:
-      dateTexts.find(isValidInEveryOrder) ??
-      dateTexts.find(looksLikeDate) ??
-      '',
+      writtenDates[Math.max(0, dateTexts.findIndex(isValidInEveryOrder))] ?? '',
+    firstYearlessDate,
     decimalMark: detectDecimalMark(moneyTexts, table.delimiter),
     exampleAmount: findAmbiguousAmount(moneyTexts) ?? '',
     uses24HourClock: collectTexts(

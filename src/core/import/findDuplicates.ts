@@ -1,20 +1,21 @@
 import type { Book } from '../book/book';
 import { jobNameKey, NO_JOB_NAME } from '../jobs/job';
 import { groupBy } from '../lists/lists';
-import type { Cents } from '../money/money';
 import { shiftsIn } from '../shifts/history';
 import type { Shift } from '../shifts/shift';
+import type { RowAmounts } from './readRowAmounts';
 
-export interface ImportRow {
+export interface ImportRow extends Pick<
+  RowAmounts,
+  'fileTotal' | 'hasUnassignedTips'
+> {
   line: number;
   shift: Shift;
-  /** The file's own total for this row, if it has one. */
-  fileTotal: Cents | null;
 }
 
 export interface DuplicateReport {
   newRows: ImportRow[];
-  /** Rows that share only the date and job with a stored shift. */
+  /** Rows that share the date with a stored shift, and either its job or its figures. */
   likelyDuplicates: { row: ImportRow; storedShift: Shift }[];
   exactDuplicateCount: number;
 }
@@ -55,20 +56,29 @@ export function findDuplicates(
     jobs.map(job => [job.id, jobNameKey(job.name)]),
   );
   nameKeys.set(null, jobNameKey(NO_JOB_NAME));
-  const getLooseKey = (shift: Shift): string =>
+  const getJobKey = (shift: Shift): string =>
     `${shift.date} ${nameKeys.get(shift.jobId) ?? shift.jobId}`;
-  const getExactKey = (shift: Shift): string =>
-    `${getLooseKey(shift)} ${shift.hours} ${shift.cashTips} ${shift.cardTips}`;
+  const getFiguresKey = (shift: Shift): string =>
+    `${shift.date} ${shift.hours} ${shift.cashTips} ${shift.cardTips}`;
 
-  const exact = pairByKey(rows, shiftsIn(history), getExactKey);
-  const loose = pairByKey(
+  const exact = pairByKey(
+    rows,
+    shiftsIn(history),
+    shift => `${getFiguresKey(shift)} ${getJobKey(shift)}`,
+  );
+  const sameJob = pairByKey(
     exact.unpairedRows,
     exact.unpairedShifts,
-    getLooseKey,
+    getJobKey,
+  );
+  const sameFigures = pairByKey(
+    sameJob.unpairedRows,
+    sameJob.unpairedShifts,
+    getFiguresKey,
   );
   return {
-    newRows: loose.unpairedRows,
-    likelyDuplicates: loose.pairs,
+    newRows: sameFigures.unpairedRows,
+    likelyDuplicates: [...sameJob.pairs, ...sameFigures.pairs],
     exactDuplicateCount: exact.pairs.length,
   };
 }

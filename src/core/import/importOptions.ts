@@ -12,6 +12,7 @@ import type { RowContext } from './rowContext';
 export interface ImportOptions {
   columns: readonly Column[];
   dateOrder?: DateOrder;
+  firstYear?: number;
   decimalMark?: DecimalMark;
   /** The job of every row when no column has the role `job`. */
   defaultJobId: string | null;
@@ -65,7 +66,13 @@ export function resolveRowContext(
     format.dateOrders.length > 1 ? options.dateOrder : format.dateOrders[0];
   const decimalMark = format.decimalMark ?? options.decimalMark;
   if (!dateColumn) return 'Choose which column has the date.';
-  if (!dateOrder || !decimalMark || columns.some(column => !column.role))
+  const isYearMissing = format.firstYearlessDate && !options.firstYear;
+  if (
+    isYearMissing ||
+    !dateOrder ||
+    !decimalMark ||
+    columns.some(column => !column.role)
+  )
     return 'Answer below to see your shifts.';
   if (findColumns(columns, ...INCOME_ROLES).length === 0)
     return 'Choose which columns have your tips or hours.';
@@ -76,6 +83,7 @@ export function resolveRowContext(
     isOwnExport: table.isOwnExport,
     isTextVerbatim: table.isTextVerbatim,
     dateOrder,
+    firstYear: options.firstYear,
     decimalMark,
     uses24HourClock: format.uses24HourClock,
     isTipOutNegated: format.isTipOutNegated,

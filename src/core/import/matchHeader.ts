@@ -42,15 +42,19 @@ const PATTERNS: Record<HeaderKind, string[]> = {
     'out|to|until',
   ],
   hours: [
-    '((total|paid|work(ed)?|shift|number of) )?(hours|hrs)( worked)?',
+    '(paid|payable) (hours|hrs)',
+    'total (hours|hrs)( worked)?',
+    '((work(ed)?|shift|number of) )?(hours|hrs)( worked)?',
     'duration|time worked|(shift )?length|regular hours|h|stunden|horas|heures',
   ],
   cashTips: [
-    `(total )?(declared )?cash ${TIPS}( amount| received| declared)?|${TIPS} (in )?cash`,
+    `total cash ${TIPS}`,
+    `(declared )?cash ${TIPS}( amount| received| declared)?|${TIPS} (in )?cash`,
     'cash',
   ],
   cardTips: [
-    `(total )?${CARD} ${TIPS}( amount| received)?|${TIPS} (on |by )?${CARD}`,
+    `total ${CARD} ${TIPS}`,
+    `${CARD} ${TIPS}( amount| received)?|${TIPS} (on |by )?${CARD}`,
     CARD,
   ],
   totalTips: [`(total|gross|all) ${TIPS}|${TIPS} total`],
@@ -59,7 +63,8 @@ const PATTERNS: Record<HeaderKind, string[]> = {
     'amount',
   ],
   tipOut: [
-    `(total )?${TIP_OUT}( amount| total| paid)?`,
+    `total ${TIP_OUT}|${TIP_OUT} total`,
+    `${TIP_OUT}( amount| paid)?`,
     'tips? (share|shared|paid out)',
     `.+ ${TIP_OUT}|${TIP_OUT} .+`,
   ],

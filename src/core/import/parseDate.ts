@@ -66,6 +66,15 @@ export function looksLikeDate(text: string): boolean {
   );
 }
 
+/** The default `year` is a leap year, so that Feb 29 is valid. */
+export function appendYear(text: string, year: number = 2024): string {
+  return `${text} ${year}`;
+}
+
+export function lacksYear(text: string): boolean {
+  return !looksLikeDate(text) && looksLikeDate(appendYear(text));
+}
+
 function isYearFirstPlausible(texts: string[], today: Day): boolean {
   if (!texts.every(text => /^\d\d\D\d\d\D\d\d$/.test(text))) return false;
   const latestDay = addToDay(today, MAX_FUTURE_DAYS);

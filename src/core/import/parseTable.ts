@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { CSV_HEADERS } from '../csv/serializeCsv';
 import { Failure } from '../errors/failure';
+import { localizeTimestamps } from './localizeTimestamps';
 import { matchHeader, normalizeHeader } from './matchHeader';
 import { looksLikeDate } from './parseDate';
 
@@ -24,16 +25,28 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
 const MAX_PREAMBLE_ROWS = 50;
 
+/** Quotes a hand-typed field such as `"VIP" table`, where text follows the closing quote. */
+function repairField(quotedPart: string, suffix: string): string {
+  const isTypedQuote = suffix.trim() !== '' && !/[\r\n]/.test(quotedPart);
+  return isTypedQuote
+    ? `"${(quotedPart + suffix).replaceAll('"', '""')}"`
+    : quotedPart + suffix;
+}
+
 /** Outside quoted fields: converts line endings to LF and drops spaces before an opening quote. */
 function normalizeSyntax(text: string, delimiter: string): string {
   const quotedFieldOrLineEnd = new RegExp(
-    `(^|[${delimiter}\\n]|\\r\\n?) *("[^"]*(?:""[^"]*)*")|\\r\\n?`,
+    `(^|[${delimiter}\\n]|\\r\\n?) *("[^"]*(?:""[^"]*)*")([^${delimiter}\\r\\n]*)|\\r\\n?`,
     'g',
   );
   return text.replace(
     quotedFieldOrLineEnd,
-    (_match, prefix: string = '\n', field: string = '') =>
-      prefix.replace(/\r\n?/, '\n') + field,
+    (
+      _match,
+      prefix: string = '\n',
+      quotedPart: string = '',
+      suffix: string = '',
+    ) => prefix.replace(/\r\n?/, '\n') + repairField(quotedPart, suffix),
   );
 }
 
@@ -79,7 +92,7 @@ function parseRows(text: string, delimiter: string): TableRow[] {
   const { data, errors } = parseCells(text, delimiter);
   const rows: TableRow[] = [];
   let line = 1;
-  for (const [index, cells] of data.entries()) {
+  for (const [index, cells] of localizeTimestamps(data).entries()) {
     // After an unbalanced quote the parser merges the following rows into one cell.
     if (index === errors[0]?.row)
       throw new Failure(

@@ -1,6 +1,6 @@
 import type { Time } from '../dates/time';
 import { readWrittenNumber } from '../money/writtenNumber';
-import { hoursFromMinutes } from '../shifts/hours';
+import { hoursBetween, hoursFromMinutes } from '../shifts/hours';
 import { SCIENTIFIC_NOTATION } from './parseMoney';
 
 const DATE_PREFIX = /^.*\d[-/.]\d+[-/.]\d+[t, ]+|^.* \d{4},? (at )?/;
@@ -12,6 +12,7 @@ const NAMED_TIMES = new Map([
 ]);
 const HOURS_UNIT = /\s*(hours?|hrs?|h)\.?$/i;
 const CLOCK_DURATION = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
+const TIME_SPAN = /^(.+[ap]m?) ?(?:-|–|to) ?(.+[ap]m?)$/i;
 const WORDED_DURATION =
   /^(?:(\d+) ?(?:hours?|hrs?|h),? ?(\d+) ?(?:minutes?|mins?|m)?|(\d+) ?(?:minutes?|mins?|m))$/i;
 
@@ -41,7 +42,7 @@ export function is24HourTime(text: string): boolean {
   return /^(0\d?|1[3-9]|2[0-4])([:.h]?\d\d){0,2}$/.test(text);
 }
 
-/** Parses "6.5", "6,5", "6:30", "6h 30m" or "6.5 hrs" as hours. */
+/** Parses "6.5", "6,5", "6:30", "6h 30m", "6.5 hrs" or "4pm-10:30pm" as hours. */
 export function parseDuration(text: string): number | null {
   if (SCIENTIFIC_NOTATION.test(text)) return Number(text);
   const withoutUnit = text.replace(HOURS_UNIT, '');
@@ -55,6 +56,8 @@ export function parseDuration(text: string): number | null {
     return hoursFromMinutes(
       Number(worded[1] ?? 0) * 60 + Number(worded[2] ?? worded[3]),
     );
+  const [start, end] = TIME_SPAN.exec(text)?.slice(1).map(parseTime) ?? [];
+  if (start && end) return hoursBetween(start, end);
   // A shift never has thousands of hours, so either mark is the decimal mark.
   return readWrittenNumber(withoutUnit.replace(',', '.'))['.'];
 }

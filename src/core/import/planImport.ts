@@ -80,7 +80,7 @@ export async function planImport(
 
   function processRow(row: TableRow, index: number): void {
     try {
-      const values = readRow(row, context);
+      const values = readRow(row, validRows.at(-1)?.shift.date, context);
       if (!values) return;
       const job = context.columnsByRole.has('job')
         ? resolveJob(values.jobName)
@@ -96,6 +96,7 @@ export async function planImport(
         line: row.line,
         shift,
         fileTotal: values.amounts.fileTotal,
+        hasUnassignedTips: values.amounts.hasUnassignedTips,
       });
     } catch (error) {
       if (!(error instanceof RowError)) throw error;

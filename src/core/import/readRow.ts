@@ -1,13 +1,15 @@
 import { unescapeFormula } from '../csv/formulaEscape';
+import type { Day } from '../dates/day';
 import type { Time } from '../dates/time';
 import { hoursBetween, MAX_HOURS } from '../shifts/hours';
 import { shiftTypeAt, type Shift, type ShiftType } from '../shifts/shift';
 import { joinParts } from '../text/text';
 import type { ColumnRole } from './columnRoles';
-import { looksLikeDate, parseDate } from './parseDate';
+import { lacksYear } from './parseDate';
 import { getCellValue, type TableRow } from './parseTable';
 import { lacksMeridiem, parseDuration, parseTime } from './parseTime';
 import { readRowAmounts, type RowAmounts } from './readRowAmounts';
+import { readRowDate } from './readRowDate';
 import {
   getRoleValues,
   rejectCell,
@@ -24,15 +26,19 @@ export interface RowValues extends Pick<Shift, 'date' | 'shiftType' | 'note'> {
 }
 
 const SUMMARY_LABEL = /\b((sub)?totals?|sum|summe|gesamt|averages?|avg|ytd)\b/i;
-const WORK_ROLES: ColumnRole[] = [
+const TOTAL_CELL =
+  /^\s*((grand|week(ly)?|month(ly)?|year(ly)?|period) )?(sub)?totals?:?\s*$/i;
+const FIGURE_ROLES: ColumnRole[] = [
   'hours',
   'startTime',
   'cashTips',
   'cardTips',
+  'totalTips',
   'tipOut',
   'sales',
+  'wages',
+  'total',
 ];
-const FORMULA_ROLES: ColumnRole[] = ['totalTips', 'wages', 'total'];
 const SHIFT_TYPE_PATTERNS: [RegExp, ShiftType][] = [
   [/^lunch( shift)?$/i, 'Lunch'],
   [/^(dinner|evening|supper)( shift)?$/i, 'Dinner'],
@@ -57,16 +63,14 @@ function readJobName(row: TableRow, context: RowContext): string {
   return isPlaceholder ? '' : readText(row, 'job', context).trim();
 }
 
-/** True for a heading or a day off: no figure was entered, and formulas show at most 0. */
+/** True for a heading or a day off, where every figure is blank, zero or "off". */
 function isFillerRow(row: TableRow, context: RowContext): boolean {
-  const hasEntry = WORK_ROLES.some(role =>
-    getRoleValues(row, role, context).some(text => !/^(day )?off$/i.test(text)),
-  );
-  return (
-    !hasEntry &&
-    !FORMULA_ROLES.some(role =>
-      getRoleValues(row, role, context).some(text => /[1-9]/.test(text)),
-    )
+  // An export contains only real shifts, even if all their figures are 0.
+  const isEmptyFigure = (text: string): boolean =>
+    !context.isOwnExport &&
+    (/^(day )?off$/i.test(text) || parseDuration(text) === 0);
+  return FIGURE_ROLES.every(role =>
+    getRoleValues(row, role, context).every(isEmptyFigure),
   );
 }
 
@@ -115,21 +119,29 @@ function readShiftType(
 
 function rejectDate(text: string): never {
   if (text === '') throw new RowError('No date');
-  const lacksYear = looksLikeDate(`${text} 2024`);
-  return rejectCell(lacksYear ? 'The date has no year' : 'No such date', text);
+  return rejectCell(
+    lacksYear(text) ? 'The date has no year' : 'No such date',
+    text,
+  );
 }
 
 /** Returns null for a row that is not a shift. Throws `RowError` for an invalid one. */
-export function readRow(row: TableRow, context: RowContext): RowValues | null {
+export function readRow(
+  row: TableRow,
+  previousDate: Day | undefined,
+  context: RowContext,
+): RowValues | null {
   if (isFillerRow(row, context)) return null;
   const dateText = getCellValue(row, context.dateColumn.index);
-  const date = parseDate(dateText, context.dateOrder);
+  const date = readRowDate(dateText, previousDate, context);
   if (!date) {
     const labelCells = /\d/.test(dateText) ? [dateText] : row.cells;
     return labelCells.some(cell => SUMMARY_LABEL.test(cell))
       ? null
       : rejectDate(dateText);
   }
+  if (!context.isOwnExport && row.cells.some(cell => TOTAL_CELL.test(cell)))
+    throw new RowError('It is a total, not a shift');
   // An unquoted delimiter shifts every later cell into the wrong column.
   if (row.cells.slice(context.columnCount).some(cell => cell.trim() !== ''))
     throw new RowError('More cells than the header has');

@@ -14,6 +14,8 @@ export interface RowAmounts extends Pick<
   hourlyRate: Cents | null;
   /** The file's own total, if this row has one. */
   fileTotal: Cents | null;
+  /** True when the row's total tips exceed its cash and card tips. */
+  hasUnassignedTips: boolean;
 }
 
 function readAmounts(
@@ -93,6 +95,7 @@ export function readRowAmounts(
     tipOut: readSum(row, 'tipOut', context),
     sales: readSum(row, 'sales', context),
     hourlyRate: readHourlyRate(row, hours, context),
+    hasUnassignedTips: readSum(row, 'totalTips', context) > cashTips + cardTips,
     fileTotal: totalText ? parseMoney(totalText, context.decimalMark) : null,
   };
 }

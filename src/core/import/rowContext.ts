@@ -13,6 +13,8 @@ export interface RowContext
   dateColumn: Column;
   columnCount: number;
   dateOrder: DateOrder;
+  /** The year of the first row, for a file whose dates have none. */
+  firstYear: number | undefined;
   decimalMark: DecimalMark;
 }
 

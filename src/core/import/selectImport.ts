@@ -6,6 +6,7 @@ import type { ImportPlan } from './planImport';
 export interface ImportSelection extends Records {
   /** Rows whose net differs from the file's own total. */
   mismatchedRows: ImportRow[];
+  unassignedTipsCount: number;
 }
 
 /** The records to add: the new rows, plus the likely duplicates on `acceptedLines`. Shifts are oldest first. */
@@ -27,6 +28,7 @@ export function selectImport(
       .filter(job => latestRates.has(job.id))
       .map(job => ({ ...job, hourlyRate: latestRates.get(job.id) ?? 0 })),
     goals: [],
+    unassignedTipsCount: rows.filter(row => row.hasUnassignedTips).length,
     mismatchedRows: rows.filter(
       ({ shift, fileTotal }) =>
         fileTotal !== null && fileTotal !== netOf(shift),

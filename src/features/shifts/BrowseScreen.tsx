@@ -13,18 +13,24 @@ export const FLOATING_CLEARANCE = FLOATING_BUTTON_SIZE + space.xl;
 interface Props {
   top?: ColorName;
   awayFromToday: boolean;
+  /** The date of a new shift. Null means the working day. */
+  selectedDay: Day | null;
   /** Called with null to return to today. */
   onShow(day: Day | null): void;
   children: ReactNode;
 }
 
-const AddShiftButton = memo(function AddShiftButton(): ReactNode {
+const AddShiftButton = memo(function AddShiftButton({
+  selectedDay,
+}: Pick<Props, 'selectedDay'>): ReactNode {
   const navigation = useStackNavigation();
   return (
     <FloatingButton
       icon="plus"
       label="Add shift"
-      onPress={() => navigation.navigate('ShiftEditor', {})}
+      onPress={() =>
+        navigation.navigate('ShiftEditor', { date: selectedDay ?? undefined })
+      }
     />
   );
 });
@@ -47,6 +53,7 @@ const TodayButton = memo(function TodayButton({
 export function BrowseScreen({
   top,
   awayFromToday,
+  selectedDay,
   onShow,
   children,
 }: Props): ReactNode {
@@ -54,7 +61,7 @@ export function BrowseScreen({
     <Screen
       top={top}
       floatingLeft={awayFromToday && <TodayButton onShow={onShow} />}
-      floatingRight={<AddShiftButton />}
+      floatingRight={<AddShiftButton selectedDay={selectedDay} />}
     >
       {children}
     </Screen>

@@ -86,6 +86,7 @@ export const ShiftRow = memo(function ShiftRow({
 
   return (
     <Touchable
+      guardsDoubleTap
       testID="shift-row"
       aria-label={joinParts([title, detail, `net ${net}`, note], ', ')}
       onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}

@@ -45,6 +45,7 @@ export function CalendarScreen(): ReactNode {
   return (
     <BrowseScreen
       awayFromToday={monthOf(chosen) !== monthOf(today)}
+      selectedDay={chosen === today ? null : chosen}
       onShow={viewStore.chooseCalendarDay}
     >
       <ScrollView>

@@ -9,12 +9,14 @@ import {
   createGoalForm,
   validateGoalAmount,
 } from '../../core/goals/goalForm';
+import { parseAmount } from '../../core/money/amountInput';
+import { formatMoney } from '../../core/money/formatMoney';
 import { NumberField } from '../../features/forms/NumberField';
 import { useLeaveGuard } from '../../features/forms/useLeaveGuard';
 import { jobOptions } from '../../features/jobs/useJobFilter';
 import type { ScreenProps } from '../../features/routes';
 import { useServices } from '../../services/ServicesContext';
-import { useBook, useStores } from '../../stores/stores';
+import { useBook, useStores, useSymbol } from '../../stores/stores';
 import { Button } from '../../ui/components/Button';
 import { Hint } from '../../ui/components/Hint';
 import { Page } from '../../ui/components/Page';
@@ -47,6 +49,10 @@ export function GoalEditorScreen({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { question, leave } = useLeaveGuard(
     JSON.stringify(form) !== JSON.stringify(initialForm),
+  );
+  const amountLabel = formatMoney(
+    parseAmount(form.amountText).value,
+    useSymbol(),
   );
   const amountError = validateGoalAmount(form.amountText);
   const visibleError =
@@ -93,7 +99,10 @@ export function GoalEditorScreen({
       />
       <Hint
         kind={visibleError ? 'error' : 'note'}
-        text={visibleError ?? 'Net income: wages and tips, after tip out.'}
+        text={
+          visibleError ??
+          `${amountLabel} a ${form.period} in wages and tips, after tip out.`
+        }
       />
       <SectionLabel title="Period" />
       <Segmented
@@ -120,6 +129,7 @@ export function GoalEditorScreen({
             />
           </RowGroup>
           <Button
+            guardsDoubleTap
             kind="caution"
             label="Delete goal"
             onPress={() => deleteGoal(storedGoal)}

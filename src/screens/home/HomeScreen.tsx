@@ -44,6 +44,7 @@ export function HomeScreen(): ReactNode {
     <BrowseScreen
       top="hero"
       awayFromToday={!current}
+      selectedDay={period.unit === 'day' && !current ? period.from : null}
       onShow={viewStore.showOnHome}
     >
       <View

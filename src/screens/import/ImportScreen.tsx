@@ -57,6 +57,7 @@ function ImportForm({
       exit="Back"
       footer={
         <Button
+          guardsDoubleTap
           label="Import"
           disabled={!selection?.shifts.length}
           busy={isBusy}

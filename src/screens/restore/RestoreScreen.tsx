@@ -70,6 +70,7 @@ function RestoreForm({
       exit="Back"
       footer={
         <Button
+          guardsDoubleTap
           label="Confirm"
           kind={preview?.warning ? 'danger' : 'main'}
           disabled={!mode}

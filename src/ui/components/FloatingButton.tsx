@@ -23,6 +23,7 @@ export function FloatingButton({ icon, label, onPress }: Props): ReactNode {
     fontScale <= LARGEST_SCALE_WITH_LABEL;
   return (
     <Touchable
+      guardsDoubleTap
       aria-label={label}
       onPress={onPress}
       style={[styles.button, fill.main, lifted]}

@@ -23,7 +23,7 @@ interface Props {
 export function Hint({ kind = 'note', text }: Props): ReactNode {
   const { type } = useTheme();
   useEffect(() => {
-    if (kind === 'error' && text)
+    if ((kind === 'error' || kind === 'warning') && text)
       AccessibilityInfo.announceForAccessibility(text);
   }, [kind, text]);
   if (!text) return null;

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chunked } from '../../core/lists/lists';
-import { columnsToFit, estimateTextWidth } from '../textWidth';
+import { columnsToFit, estimateTextWidth, fontSizeToFit } from '../textWidth';
 import { useTheme } from '../theme';
 import { space } from '../tokens';
 import { AppText } from './AppText';
@@ -22,18 +22,14 @@ const Cell = memo(function Cell({
   value,
   testID,
   width,
-}: Stat & { width: number }): ReactNode {
+  fontSize,
+}: Stat & { width: number; fontSize: number }): ReactNode {
   return (
     <View accessible style={[styles.cell, { width }]}>
       <AppText variant="caption" color="soft">
         {label}
       </AppText>
-      <AppText
-        testID={testID}
-        variant="strong"
-        tabular
-        fitWidth={width - space.xs}
-      >
+      <AppText testID={testID} variant="strong" tabular style={{ fontSize }}>
         {value}
       </AppText>
     </View>
@@ -52,8 +48,14 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
   );
   const columns = columnsToFit(
     stats.length,
-    Math.max(...needs) + space.xs,
+    Math.max(...needs) + space.sm,
     width,
+  );
+  const cellWidth = width / columns;
+  const fontSize = Math.min(
+    ...stats.map(({ value }) =>
+      fontSizeToFit(value, type.strong, cellWidth - space.sm),
+    ),
   );
   return (
     <Card>
@@ -62,7 +64,12 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
           {index > 0 && <Divider />}
           <View style={styles.row}>
             {row.map(stat => (
-              <Cell key={stat.label} {...stat} width={width / columns} />
+              <Cell
+                key={stat.label}
+                {...stat}
+                width={cellWidth}
+                fontSize={fontSize}
+              />
             ))}
           </View>
         </Fragment>

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { armDoubleTapGuard, isRepeatedTap } from '../doubleTapGuard';
 import { TOUCH_TARGET } from '../tokens';
 
 export interface TouchableProps extends Omit<
@@ -14,18 +16,28 @@ export interface TouchableProps extends Omit<
 > {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+  /** Set on a control that changes the screen, so that a double tap can't hit what appears under it. */
+  guardsDoubleTap?: boolean;
 }
 
 /** The base of every control: a role, a thumb-sized target and feedback when pressed. */
 export function Touchable({
   role = 'button',
   style,
+  guardsDoubleTap,
+  onPress,
   ...rest
 }: TouchableProps): ReactNode {
+  function handlePress(event: GestureResponderEvent): void {
+    if (isRepeatedTap(event)) return;
+    armDoubleTapGuard(guardsDoubleTap ? event : undefined);
+    onPress?.(event);
+  }
   return (
     <Pressable
       {...rest}
       role={role}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -54,6 +54,8 @@ function ToastCard({
         {onUndo && (
           <TextButton
             label="Undo"
+            // The toast's pan responder would otherwise take over a touch that moves 2 points.
+            cancelable={false}
             color="heroGold"
             onPress={() => {
               hideToast();

@@ -43,6 +43,7 @@ export function DayShifts({
           <ShiftRow key={index} shift={shift} variant="day" metrics={metrics} />
         ))}
         <Touchable
+          guardsDoubleTap
           aria-label={ADD_LABEL}
           onPress={() => navigation.navigate('ShiftEditor', { date: day })}
           style={[layout.row, styles.add]}

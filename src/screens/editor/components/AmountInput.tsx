@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 import {
   focusField,
   focusNext,
@@ -65,6 +65,25 @@ export const AmountInput = memo(function AmountInput({
     if (active) keepInView(input.current);
   }, [active, width, keepInView]);
 
+  const isAppending = whileActive?.replacing === false;
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isAppending) return;
+    // When selected text is replaced through `value`, iOS leaves the caret at index 0.
+    const { length } = shownText(editor.getState(), field);
+    input.current?.setSelection(length, length);
+  }, [isAppending, editor, field]);
+
+  function handleFocus(): void {
+    const wasNoteFocused =
+      editor.getState().active === null && Keyboard.isVisible();
+    editor.setState(editing => focusField(editing, field));
+    if (Platform.OS === 'android' && wasNoteFocused) {
+      // Android hides the system keyboard only on an explicit blur.
+      input.current?.blur();
+      input.current?.focus();
+    }
+  }
+
   return (
     <TextField
       ref={input}
@@ -83,7 +102,9 @@ export const AmountInput = memo(function AmountInput({
       selection={
         whileActive?.replacing ? { start: 0, end: text.length } : undefined
       }
-      onFocus={() => editor.setState(editing => focusField(editing, field))}
+      // On iOS the mount effect runs before the view has a window; only autoFocus waits for one.
+      autoFocus={active}
+      onFocus={handleFocus}
       onChangeText={typed =>
         editor.setState(editing => typeText(editing, field, typed))
       }

@@ -60,6 +60,7 @@ export function Dock({ onSave }: { onSave(): void }): ReactNode {
       <View style={[layout.row, styles.summary]}>
         <LiveNet width={contentWidth * (1 - SAVE_SHARE) - space.field} />
         <Button
+          guardsDoubleTap
           kind="gold"
           label="Save"
           disabled={!valid}

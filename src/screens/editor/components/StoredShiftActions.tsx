@@ -49,7 +49,12 @@ export function StoredShiftActions({
           message={`${formatMoney(netOf(stored), symbol)} on ${formatDay(stored.date, 'longWeekday', today)} will leave your totals.`}
           onClose={() => setConfirming(false)}
         >
-          <Button kind="danger" label="Delete" onPress={actions.remove} />
+          <Button
+            guardsDoubleTap
+            kind="danger"
+            label="Delete"
+            onPress={actions.remove}
+          />
         </Sheet>
       )}
     </>

@@ -21,6 +21,7 @@ export const NoShifts = memo(function NoShifts({
       message="Log tonight's tips in a few taps and your totals build from there."
     >
       <Button
+        guardsDoubleTap
         kind="plain"
         label="Add your first shift"
         onPress={() => navigation.navigate('ShiftEditor', {})}

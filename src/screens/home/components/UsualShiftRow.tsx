@@ -33,6 +33,7 @@ export const UsualShiftRow = memo(function UsualShiftRow(): ReactNode {
   const label = `Log your usual: ${joinParts([findJob(jobs, usual.jobId)?.name, `${usual.shiftType} ${describeSpan(usual)}`], ', ')}`;
   return (
     <Touchable
+      guardsDoubleTap
       aria-label={label}
       onPress={() => navigation.navigate('ShiftEditor', { usual })}
       style={[layout.row, styles.row, fill.shade0, stroke.shade2]}

@@ -28,18 +28,21 @@ function describeMismatches(
 }
 
 export function ImportSummary({ plan, selection }: Props): ReactNode {
-  const { shifts, jobs, mismatchedRows } = selection;
+  const { shifts, jobs, mismatchedRows, unassignedTipsCount } = selection;
   const { exactDuplicateCount, rejectedRows } = plan;
   const symbol = useSymbol();
   const missingHoursCount = shifts.filter(
     shift => shift.hours === 0 && shift.hourlyRate > 0,
+  ).length;
+  const missingRateCount = shifts.filter(
+    shift => shift.hours > 0 && shift.hourlyRate === 0,
   ).length;
   const span = spanOf(shifts);
   return (
     <>
       <HeroCard
         testID="import-count"
-        eyebrow={span ? 'Ready to import' : 'Nothing new to import'}
+        eyebrow={span ? 'Ready to import' : 'Nothing to import'}
         figure={countOf(shifts.length, 'shift')}
         caption={
           span
@@ -73,6 +76,20 @@ export function ImportSummary({ plan, selection }: Props): ReactNode {
         text={
           missingHoursCount > 0 &&
           `Hours are missing on ${countOf(missingHoursCount, 'row')}, so no wages count there.`
+        }
+      />
+      <Hint
+        kind="warning"
+        text={
+          missingRateCount > 0 &&
+          `The rate is missing on ${countOf(missingRateCount, 'row')}, so no wages count there.`
+        }
+      />
+      <Hint
+        kind="warning"
+        text={
+          unassignedTipsCount > 0 &&
+          `On ${countOf(unassignedTipsCount, 'row')} the file's total tips are more than cash and card together. Check the columns below.`
         }
       />
     </>
