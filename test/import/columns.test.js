@@ -121,6 +121,12 @@ test.each([
     ['Credit Tips,Debit Tips,Total Card Tips', '100,40,140'],
     { cardTips: 14_000 },
   ],
+  ['hours plus minutes', ['Hours,Minutes', '6,30'], { hours: 6.5 }],
+  [
+    'hours once when minutes repeat them',
+    ['Hours,Minutes', '6.5,390'],
+    { hours: 6.5 },
+  ],
   ['hours from a time span', ['Hours', '4pm - 10:30pm'], { hours: 6.5 }],
   [
     'the rate from wages and hours',
@@ -218,4 +224,43 @@ test('of two unnamed date columns, the more varied one is the date', async () =>
     'Week Ending,Day,Cash\n3/15/26,3/13/26,10\n3/15/26,3/14/26,20',
   );
   expect(roles).toEqual(['ignored', 'date', 'cashTips']);
+});
+
+test.each([
+  [
+    'Break',
+    'unpaidBreak',
+    ['Start,End,Break', '16:00,23:00,30'],
+    { hours: 6.5 },
+  ],
+  [
+    'Break',
+    'unpaidBreak',
+    ['Start,End,Break', '16:00,23:00,0:30'],
+    { hours: 6.5 },
+  ],
+  [
+    'OT Hours',
+    'overtimeHours',
+    ['Regular Hours,OT Hours', '8,1.5'],
+    { hours: 9.5 },
+  ],
+  ['Venmo', 'cashTips', ['Cash,Venmo', '40,15'], { cashTips: 5500 }],
+])(
+  '%s answered as %s in %j yields %j',
+  async (header, role, lines, expectedShift) => {
+    const { shifts } = await importCsv(createCsv(...lines), {
+      roles: { [header]: role },
+    });
+    expect(shifts).toMatchObject([expectedShift]);
+  },
+);
+
+test.each([
+  ['15', ['cashTips', 'cardTips', 'ignored']],
+  ['0.00', 'ignored'],
+])('a Venmo column holding %s is %j', async (amount, expectedRole) => {
+  expect(
+    (await importCsv(createCsv('Venmo,Cash', `${amount},40`))).roles[1],
+  ).toEqual(expectedRole);
 });

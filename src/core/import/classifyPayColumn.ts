@@ -1,18 +1,6 @@
-import type { Cents } from '../money/money';
 import type { ColumnRole } from './columnRoles';
 import { normalizeHeader } from './matchHeader';
-
-/** One row's figures, in cents except for `hours`. */
-export interface PaySample {
-  /** The value in the column being classified. */
-  value: Cents;
-  /** The values in the other pay columns. */
-  otherValues: Cents[];
-  hours: number;
-  tips: Cents;
-  tipOut: Cents;
-  total: Cents | null;
-}
+import type { PaySample } from './paySamples';
 
 const WAGES_HEADER = /^(total |base |regular )?wages$|^total (pay|wage)$/;
 const RATE_HEADER =
@@ -32,7 +20,7 @@ function isClose(actual: number, expected: number): boolean {
   );
 }
 
-function holdsForMost(
+function isTrueForMajority(
   samples: PaySample[],
   predicate: (sample: PaySample) => boolean,
 ): boolean {
@@ -106,13 +94,13 @@ export function classifyPayColumn(
   samples: PaySample[],
 ): ColumnRole[] {
   if (
-    holdsForMost(samples, sample =>
+    isTrueForMajority(samples, sample =>
       isWagesPlusTips(sample.total, sample.value * sample.hours, sample),
     )
   )
     return ['hourlyRate'];
   if (
-    holdsForMost(samples, sample =>
+    isTrueForMajority(samples, sample =>
       isWagesPlusTips(sample.total, sample.value, sample),
     )
   )
@@ -120,7 +108,7 @@ export function classifyPayColumn(
 
   const name = normalizeHeader(header);
   const distinctCount = new Set(samples.map(sample => sample.value)).size;
-  if (holdsForMost(samples, includesTips)) {
+  if (isTrueForMajority(samples, includesTips)) {
     if (distinctCount > 1) return ['ignored'];
     // A single value can equal tips ÷ hours by coincidence.
     return RATE_HEADER.test(name) ? ['hourlyRate'] : CANDIDATES;
@@ -149,7 +137,7 @@ export function classifyPayColumn(
     return rarelyRepeats && distinctCount > MIN_DISTINCT_VALUES
       ? CANDIDATES
       : ['hourlyRate'];
-  const isUnusuallyHigh = holdsForMost(
+  const isUnusuallyHigh = isTrueForMajority(
     samples,
     sample => sample.value > MAX_TYPICAL_RATE,
   );

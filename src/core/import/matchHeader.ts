@@ -1,9 +1,12 @@
 import { foldText } from '../text/text';
 import type { ColumnRole } from './columnRoles';
 
-/** `tips` and `pay` need the column's values or the user's answer to become a role. */
+/** `tips`, `otherTips` and `pay` need the column's values or the user's answer to become a role. */
 export type HeaderKind =
-  Exclude<ColumnRole, 'hourlyRate' | 'wages' | 'ignored'> | 'tips' | 'pay';
+  | Exclude<ColumnRole, 'hourlyRate' | 'wages' | 'ignored'>
+  | 'tips'
+  | 'otherTips'
+  | 'pay';
 
 export interface HeaderMatch {
   kind: HeaderKind;
@@ -44,8 +47,14 @@ const PATTERNS: Record<HeaderKind, string[]> = {
   hours: [
     '(paid|payable) (hours|hrs)',
     'total (hours|hrs)( worked)?',
-    '((work(ed)?|shift|number of) )?(hours|hrs)( worked)?',
+    '((work(ed)?|shift|number of) )?(hours|hrs)( worked| wkd)?',
     'duration|time worked|(shift )?length|regular hours|h|stunden|horas|heures',
+  ],
+  overtimeHours: ['(overtime|ot)( hours| hrs)?'],
+  minutes: ['(minutes|mins?)( worked)?'],
+  unpaidBreak: ['(unpaid )?breaks?( time| minutes| mins?)?'],
+  otherTips: [
+    `tips? in|auto grat(uity)?|(other|extra) ${TIPS}|(venmo|zelle|paypal|cash app)( ${TIPS})?`,
   ],
   cashTips: [
     `total cash ${TIPS}`,

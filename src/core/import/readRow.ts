@@ -1,23 +1,21 @@
 import { unescapeFormula } from '../csv/formulaEscape';
 import type { Day } from '../dates/day';
 import type { Time } from '../dates/time';
-import { hoursBetween, MAX_HOURS } from '../shifts/hours';
 import { shiftTypeAt, type Shift, type ShiftType } from '../shifts/shift';
 import { joinParts } from '../text/text';
 import type { ColumnRole } from './columnRoles';
 import { lacksYear } from './parseDate';
 import { getCellValue, type TableRow } from './parseTable';
-import { lacksMeridiem, parseDuration, parseTime } from './parseTime';
+import { parseDuration } from './parseTime';
 import { readRowAmounts, type RowAmounts } from './readRowAmounts';
 import { readRowDate } from './readRowDate';
+import { readRowTimes, type RowTimes } from './readRowTimes';
 import {
   getRoleValues,
   rejectCell,
   RowError,
   type RowContext,
 } from './rowContext';
-
-type RowTimes = Pick<Shift, 'startTime' | 'endTime' | 'hours'>;
 
 export interface RowValues extends Pick<Shift, 'date' | 'shiftType' | 'note'> {
   jobName: string;
@@ -74,37 +72,6 @@ function isFillerRow(row: TableRow, context: RowContext): boolean {
   );
 }
 
-function readTimes(row: TableRow, context: RowContext): RowTimes {
-  const [startText = ''] = getRoleValues(row, 'startTime', context);
-  const [endText = ''] = getRoleValues(row, 'endTime', context);
-  const [hoursText] = getRoleValues(row, 'hours', context);
-  const start = parseTime(startText);
-  const end = parseTime(endText);
-  const isMeridiemUnknown =
-    !context.uses24HourClock &&
-    (lacksMeridiem(startText) || lacksMeridiem(endText));
-
-  let hours = 0;
-  if (hoursText) {
-    hours =
-      parseDuration(hoursText) ??
-      rejectCell('Hours is not a number', hoursText);
-    if (hours > MAX_HOURS)
-      rejectCell(`More than ${MAX_HOURS} hours`, hoursText);
-  } else if (startText && endText) {
-    if (!start || !end) rejectCell('No such time', start ? endText : startText);
-    // "4:00" to "10:00" is six hours on either clock, but "10:00" to "2:00" is 4 or 16.
-    const isDurationKnown =
-      start < end && lacksMeridiem(startText) && lacksMeridiem(endText);
-    if (isMeridiemUnknown && !isDurationKnown)
-      rejectCell('Times need AM or PM', `${startText} to ${endText}`);
-    hours = hoursBetween(start, end);
-  }
-  return isMeridiemUnknown
-    ? { hours, startTime: null, endTime: null }
-    : { hours, startTime: start, endTime: end };
-}
-
 function readShiftType(
   row: TableRow,
   startTime: Time | null,
@@ -146,7 +113,7 @@ export function readRow(
   if (row.cells.slice(context.columnCount).some(cell => cell.trim() !== ''))
     throw new RowError('More cells than the header has');
 
-  const times = readTimes(row, context);
+  const times = readRowTimes(row, context);
   return {
     date,
     times,

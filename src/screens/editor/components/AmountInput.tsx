@@ -67,10 +67,10 @@ export const AmountInput = memo(function AmountInput({
 
   const isAppending = whileActive?.replacing === false;
   useEffect(() => {
-    if (Platform.OS !== 'ios' || !isAppending) return;
+    if (!isAppending) return;
     // When selected text is replaced through `value`, iOS leaves the caret at index 0.
     const { length } = shownText(editor.getState(), field);
-    input.current?.setSelection(length, length);
+    input.current?.setSelection?.(length, length);
   }, [isAppending, editor, field]);
 
   function handleFocus(): void {
