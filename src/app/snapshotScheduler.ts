@@ -18,9 +18,15 @@ export function createSnapshotScheduler({
 }: Stores): SnapshotScheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  let pendingDelayMs: number | null = null;
+
   function scheduleWrite(delayMs: number): void {
     clearTimeout(timer);
-    timer = setTimeout(() => void snapshotStore.writeDueSnapshots(), delayMs);
+    pendingDelayMs = delayMs;
+    timer = setTimeout(() => {
+      pendingDelayMs = null;
+      void snapshotStore.writeDueSnapshots();
+    }, delayMs);
   }
 
   const subscriptions = [
@@ -30,6 +36,8 @@ export function createSnapshotScheduler({
     }),
     viewStore.subscribe(({ editorOpen }, previous) => {
       if (previous.editorOpen && !editorOpen) scheduleWrite(IDLE_DELAY_MS);
+      // Browsing is not idle time, so it restarts a pending delay.
+      else if (pendingDelayMs !== null) scheduleWrite(pendingDelayMs);
     }),
     snapshotStore.subscribe(({ writeFailure }, previous) => {
       if (writeFailure && !previous.writeFailure)

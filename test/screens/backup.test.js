@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { revised } from '../../src/core/book/changes';
 import { Failure } from '../../src/core/errors/failure';
-import { writeSnapshot } from '../../src/core/snapshots/snapshotFiles';
+import {
+  listSnapshots,
+  writeSnapshot,
+} from '../../src/core/snapshots/snapshotFiles';
 import { createBackupText, createPicker } from '../support/backupText';
 import { createMemoryFiles } from '../support/memoryDevices';
 import { aBook, aShift, dailyShifts } from '../support/records';
@@ -166,4 +169,15 @@ test('storage of a newer format offers no recovery that would overwrite it', asy
   expect(screen.getAllByRole('button')).toEqual([
     screen.getByLabelText('Try again'),
   ]);
+});
+
+test('browsing postpones a pending snapshot', async () => {
+  const { files } = await renderApp({ book: aBook({ shifts: [aShift()] }) });
+  for (let step = 0; step < 4; step++) {
+    await wait(500);
+    await press('Previous');
+  }
+  expect(await listSnapshots(files)).toHaveLength(0);
+  await wait(1000);
+  expect(await listSnapshots(files)).toHaveLength(2);
 });
