@@ -110,3 +110,10 @@ test('swipes step, the title jumps, and one tap returns to today', async ({
     /today.*selected/,
   );
 });
+
+test("a week's totals take four columns at 390 points", async ({ app }) => {
+  await app.launch({ backup: fourYears, now: '2026-12-13T20:00' });
+  const firstCell = await app.id('total-cash').boundingBox();
+  const fourthCell = await app.id('total-tip-out').boundingBox();
+  expect(fourthCell.y).toBe(firstCell.y);
+});

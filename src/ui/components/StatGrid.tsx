@@ -42,15 +42,11 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
   const width = useCardWidth();
   const needs = stats.map(({ label, value }) =>
     Math.max(
-      estimateTextWidth(label, type.caption),
-      estimateTextWidth(value, type.strong) * SMALLEST_SHRINK,
+      estimateTextWidth(label, type.caption) + space.xs,
+      estimateTextWidth(value, type.strong) * SMALLEST_SHRINK + space.sm,
     ),
   );
-  const columns = columnsToFit(
-    stats.length,
-    Math.max(...needs) + space.sm,
-    width,
-  );
+  const columns = columnsToFit(stats.length, Math.max(...needs), width);
   const cellWidth = width / columns;
   const fontSize = Math.min(
     ...stats.map(({ value }) =>
