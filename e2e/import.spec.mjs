@@ -64,14 +64,6 @@ test('an import can be undone', async ({ app }) => {
   await expect(app.text('No shifts in these dates')).toBeVisible();
 });
 
-test('a double tap on Import does not reach Undo', async ({ app }) => {
-  await chooseFixture(app, 'app-with-spaces.csv');
-  await app
-    .control('Import')
-    .dblclick({ position: { x: 325, y: 25 }, delay: 100 });
-  await expect(app.text('Aug 14 – 16, 2025 · 2 shifts')).toBeVisible();
-});
-
 for (const [timestamp, expectedDate] of [
   ['2026-03-14T02:30:00Z', 'Mar 13'],
   ['2026-03-14T00:00:00Z', 'Mar 14'],

@@ -3,19 +3,28 @@ import type { GestureResponderEvent } from 'react-native';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 20;
 
-let guardedTap: { x: number; y: number; time: number } | null = null;
+interface Tap {
+  x: number;
+  y: number;
+  timeMs: number;
+}
+
+let guardedTap: Tap | null = null;
+
+// Uses the touch's own timestamp, because mounting a screen can delay the second tap's handler.
+function readTap({ nativeEvent, timeStamp }: GestureResponderEvent): Tap {
+  return {
+    x: nativeEvent.pageX,
+    y: nativeEvent.pageY,
+    timeMs: nativeEvent.timestamp ?? timeStamp,
+  };
+}
 
 /** An undefined `event` disarms the guard. */
 export function armDoubleTapGuard(
   event: GestureResponderEvent | undefined,
 ): void {
-  guardedTap = event
-    ? {
-        x: event.nativeEvent.pageX,
-        y: event.nativeEvent.pageY,
-        time: Date.now(),
-      }
-    : null;
+  guardedTap = event ? readTap(event) : null;
 }
 
 /** Whether `event` repeats the guarded tap, whichever control is now at that position. */
@@ -23,12 +32,10 @@ export function isRepeatedTap(
   event: GestureResponderEvent | undefined,
 ): boolean {
   if (!event || !guardedTap) return false;
-  const distance = Math.hypot(
-    event.nativeEvent.pageX - guardedTap.x,
-    event.nativeEvent.pageY - guardedTap.y,
-  );
+  const { x, y, timeMs } = readTap(event);
+  const distance = Math.hypot(x - guardedTap.x, y - guardedTap.y);
   return (
     distance < DOUBLE_TAP_RADIUS &&
-    Math.abs(Date.now() - guardedTap.time) < DOUBLE_TAP_INTERVAL_MS
+    timeMs - guardedTap.timeMs < DOUBLE_TAP_INTERVAL_MS
   );
 }

@@ -37,7 +37,11 @@ export function estimateTextWidth(
   return ems * fontSize * (fontFamily === fonts.serif ? SERIF_RATIO : 1);
 }
 
-export function fontSizeToFit(text: string, face: Face, width: number): number {
+export function computeFittingFontSize(
+  text: string,
+  face: Face,
+  width: number,
+): number {
   return Math.min(
     face.fontSize,
     Math.floor(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fontSizeToFit } from '../textWidth';
+import { computeFittingFontSize } from '../textWidth';
 import { useTheme } from '../theme';
 import type { ColorName, TextVariant } from '../tokens';
 
@@ -26,7 +26,7 @@ export function AppText({
   const face = type[variant];
   const fontSize =
     fitWidth !== undefined && typeof rest.children === 'string'
-      ? fontSizeToFit(rest.children, face, fitWidth)
+      ? computeFittingFontSize(rest.children, face, fitWidth)
       : face.fontSize;
   return (
     <Text

@@ -1,7 +1,11 @@
 import { Fragment, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { chunked } from '../../core/lists/lists';
-import { columnsToFit, estimateTextWidth, fontSizeToFit } from '../textWidth';
+import {
+  columnsToFit,
+  computeFittingFontSize,
+  estimateTextWidth,
+} from '../textWidth';
 import { useTheme } from '../theme';
 import { space } from '../tokens';
 import { AppText } from './AppText';
@@ -50,7 +54,7 @@ export function StatGrid({ stats }: { stats: readonly Stat[] }): ReactNode {
   const cellWidth = width / columns;
   const fontSize = Math.min(
     ...stats.map(({ value }) =>
-      fontSizeToFit(value, type.strong, cellWidth - space.sm),
+      computeFittingFontSize(value, type.strong, cellWidth - space.sm),
     ),
   );
   return (

@@ -6,7 +6,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { estimateTextWidth, fontSizeToFit } from '../textWidth';
+import { computeFittingFontSize, estimateTextWidth } from '../textWidth';
 import { useTheme } from '../theme';
 import { space, type TextVariant } from '../tokens';
 import { AppText } from './AppText';
@@ -43,7 +43,7 @@ export function TextField({
   const insets = useFieldInsets();
   const [focused, setFocused] = useState(false);
   const { fontFamily, lineHeight } = type[variant];
-  const fontSize = fontSizeToFit(
+  const fontSize = computeFittingFontSize(
     prefix + input.value,
     type[variant],
     (fitWidth ?? Infinity) - FIELD_SIDES,
