@@ -20,11 +20,11 @@ function readTap({ nativeEvent, timeStamp }: GestureResponderEvent): Tap {
   };
 }
 
-/** An undefined `event` disarms the guard. */
+/** An undefined `event`, or a press without a position (keyboard, screen reader), disarms the guard. */
 export function armDoubleTapGuard(
   event: GestureResponderEvent | undefined,
 ): void {
-  guardedTap = event ? readTap(event) : null;
+  guardedTap = event?.nativeEvent.pageX ? readTap(event) : null;
 }
 
 /** Whether `event` repeats the guarded tap, whichever control is now at that position. */
