@@ -62,14 +62,16 @@ export function createSnapshotStore(
     if (phase !== 'ready' || isEditorOpen()) return;
     const createdAt = clock.now().getTime();
     const request = { book, createdAt, shouldAbort: isEditorOpen };
+    const isWeeklyDue = isWeeklySnapshotDue(book, createdAt);
+    const isLatestDue = isLatestSnapshotStale(book);
     try {
-      if (isWeeklySnapshotDue(book, createdAt)) {
+      if (isWeeklyDue) {
         await writeSnapshot(files, { ...request, kind: 'weekly' });
         void bookStore.update(current =>
           withSettings(current, { lastSnapshotAt: createdAt }),
         );
       }
-      if (isLatestSnapshotStale(book)) {
+      if (isLatestDue) {
         await writeSnapshot(files, { ...request, kind: 'latest' });
         void bookStore.update(current =>
           withInstall(current, { copiedRevision: book.install.revision }),
@@ -80,7 +82,7 @@ export function createSnapshotStore(
       if (!(error instanceof SnapshotAbortedError))
         store.setState({ writeFailure: toFailure(error, 'writeFailed') });
     }
-    await refreshList();
+    if (isWeeklyDue || isLatestDue) await refreshList();
   }
 
   return {

@@ -43,14 +43,18 @@ export function AdBanner({ Slot, touchActivity }: Props): ReactNode {
   const isSuspended = useView(
     view => view.editorOpen || view.pendingSaveCount > 0,
   );
-  const isTouchActive = useStore(touchActivity, state => state.isActive);
   const [isCollapsed, setIsCollapsed] = useState(hasFailed);
+  // Constant while no resize is pending, so an ordinary touch does not re-render the ad.
+  const shouldResize = useStore(
+    touchActivity,
+    state => isCollapsed !== hasFailed && !state.isActive,
+  );
   const handleFailed = useCallback(
     () => viewStore.setState({ adFailed: true }),
     [viewStore],
   );
 
-  if (isCollapsed !== hasFailed && !isTouchActive) setIsCollapsed(hasFailed);
+  if (shouldResize) setIsCollapsed(hasFailed);
   if (isCollapsed) return null;
   return (
     <View testID="ad-space" style={styles.banner}>
