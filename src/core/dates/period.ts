@@ -38,10 +38,6 @@ export function calendarPeriod(
   };
 }
 
-export function getYearRange(year: string): DayRange {
-  return { from: `${year}-01-01`, to: `${year}-12-31` };
-}
-
 export function daysIntoWeek(day: Day, weekStart: Weekday): number {
   return (weekdayOf(day) - weekStart + 7) % 7;
 }

@@ -27,15 +27,20 @@ function isTrueForMajority(
   return samples.filter(predicate).length > samples.length / 2;
 }
 
-/** Whether `income` equals `wages` plus the sample's tips, before or after tip out. */
-function isWagesPlusTips(
-  income: number | null,
+/** `wages` plus the sample's tips, before and after tip out. */
+function listPossibleIncomes(
   wages: number,
   { tips, tipOut }: PaySample,
-): boolean {
+): number[] {
+  return [wages + tips, wages + tips - tipOut];
+}
+
+/** Whether `wages` and the sample's tips add up to its total. */
+function matchesTotal(wages: number, sample: PaySample): boolean {
+  const { total } = sample;
   return (
-    income !== null &&
-    (isClose(income, wages + tips) || isClose(income, wages + tips - tipOut))
+    total !== null &&
+    listPossibleIncomes(wages, sample).some(income => isClose(total, income))
   );
 }
 
@@ -47,10 +52,9 @@ function includesTips(sample: PaySample): boolean {
     ...otherValues,
     ...otherValues.map(rate => rate * hours),
   ];
-  const incomes = possibleWages.flatMap(wages => [
-    wages + sample.tips,
-    wages + sample.tips - sample.tipOut,
-  ]);
+  const incomes = possibleWages.flatMap(wages =>
+    listPossibleIncomes(wages, sample),
+  );
   if (total !== null) incomes.push(total);
   // A spreadsheet may show the derived figure without cents.
   const equalsValue = (cents: number): boolean =>
@@ -95,15 +99,11 @@ export function classifyPayColumn(
 ): ColumnRole[] {
   if (
     isTrueForMajority(samples, sample =>
-      isWagesPlusTips(sample.total, sample.value * sample.hours, sample),
+      matchesTotal(sample.value * sample.hours, sample),
     )
   )
     return ['hourlyRate'];
-  if (
-    isTrueForMajority(samples, sample =>
-      isWagesPlusTips(sample.total, sample.value, sample),
-    )
-  )
+  if (isTrueForMajority(samples, sample => matchesTotal(sample.value, sample)))
     return ['wages'];
 
   const name = normalizeHeader(header);

@@ -35,6 +35,11 @@ export function formatMoneyShort(cents: Cents, symbol: string): string {
   return signed(cents, symbol, digits);
 }
 
+/** `formatMoneyShort` for a narrow cell, where a `symbol` of several characters is omitted. */
+export function formatMoneyNarrow(cents: Cents, symbol: string): string {
+  return formatMoneyShort(cents, symbol.length > 1 ? '' : symbol);
+}
+
 /** "1234.50", for fields and files. */
 export function formatPlain(cents: Cents): string {
   return toDecimal(cents).toFixed(2);

@@ -1,7 +1,7 @@
 import type { Book } from '../book/book';
 import { monthOf } from '../dates/day';
 import { formatDay } from '../dates/formatDay';
-import { getYearRange } from '../dates/period';
+import { calendarPeriod } from '../dates/period';
 import { jobName } from '../jobs/job';
 import { groupBy } from '../lists/lists';
 import { formatMoney, formatMoneyShort, NO_FIGURE } from '../money/formatMoney';
@@ -63,7 +63,7 @@ export function renderAnnualReport(
 ): string {
   const symbol = settings.currencySymbol;
   const columns = createFigureColumns(symbol);
-  const shifts = shiftsIn(history, getYearRange(year));
+  const shifts = shiftsIn(history, calendarPeriod('year', `${year}-01-01`));
   const totals = totalsOf(shifts);
   const jobSections = [...groupBy(shifts, shift => shift.jobId)].map(
     ([jobId, jobShifts]) =>

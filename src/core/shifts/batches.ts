@@ -1,4 +1,4 @@
-import { getYearRange, overlap, type DayRange } from '../dates/period';
+import { calendarPeriod, overlap, type DayRange } from '../dates/period';
 import { chunked } from '../lists/lists';
 import type { OnProgress } from '../lists/slices';
 import { shiftsIn, yearsWorked, type History } from './history';
@@ -14,7 +14,7 @@ export function* iterateShiftBatches(
 ): Generator<Shift[]> {
   const years = yearsWorked(history);
   for (const [yearIndex, year] of years.entries()) {
-    const yearRange = overlap(range, getYearRange(year));
+    const yearRange = overlap(range, calendarPeriod('year', `${year}-01-01`));
     yield* chunked(shiftsIn(history, yearRange), BATCH_SIZE);
     onProgress?.((yearIndex + 1) / years.length);
   }

@@ -4,6 +4,7 @@ import { formatMoney } from '../../core/money/formatMoney';
 import type { Shift } from '../../core/shifts/shift';
 import { useBook, useSymbol } from '../../stores/stores';
 import { useCardWidth } from '../../ui/components/Card';
+import { DOT_SIZE } from '../../ui/components/Dot';
 import { estimateLineCount, estimateTextWidth } from '../../ui/textWidth';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -24,7 +25,7 @@ export interface RowMetrics {
 }
 
 export const ROW_PADDING = 9;
-const DOT_COLUMN_WIDTH = 9 + space.sm;
+const DOT_COLUMN_WIDTH = DOT_SIZE + space.sm;
 const MIN_UNSTACKED_WIDTH = 205;
 const TYPICAL_NET = 99_999;
 const TYPICAL_DETAIL = ' · Dinner · 6.25 h';

@@ -13,6 +13,7 @@ import { useBook, useSymbol } from '../../stores/stores';
 import { Button } from '../../ui/components/Button';
 import { ChipChoice } from '../../ui/components/ChipChoice';
 import { ListRow } from '../../ui/components/ListRow';
+import { PageFooter } from '../../ui/components/PageFooter';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { Screen } from '../../ui/components/Screen';
 import { TitleBar } from '../../ui/components/TitleBar';
@@ -82,13 +83,13 @@ export function PaychecksScreen({
   return (
     <Screen
       footer={
-        <View style={[layout.column, styles.footer]}>
+        <PageFooter>
           <Button
             icon="share-variant-outline"
             label="Share tip report"
             onPress={shareTipReport}
           />
-        </View>
+        </PageFooter>
       }
     >
       <TitleBar title="Paychecks" exit="Back" />
@@ -99,5 +100,4 @@ export function PaychecksScreen({
 
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingTop: space.xs },
-  footer: { paddingVertical: space.sm },
 });

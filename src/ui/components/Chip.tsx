@@ -47,12 +47,7 @@ export function Chip({
     >
       {icon && <Icon name={icon} color={ink} size={18} />}
       {dot ? <Dot color={dot} /> : null}
-      <AppText
-        variant="control"
-        color={ink}
-
-        style={layout.shrink}
-      >
+      <AppText variant="control" color={ink} style={layout.shrink}>
         {label}
       </AppText>
       {opensMenu && <Icon name="chevron-down" color={ink} size={18} />}

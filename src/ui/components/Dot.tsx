@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 
+export const DOT_SIZE = 9;
+
 /** Grey when it is given no colour. */
 export function Dot({ color }: { color: string | undefined }): ReactNode {
   const { colors } = useTheme();
@@ -11,5 +13,5 @@ export function Dot({ color }: { color: string | undefined }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 9, height: 9, borderRadius: 5 },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: 5 },
 });

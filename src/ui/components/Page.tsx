@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
 import { space } from '../tokens';
 import { Hero } from './Hero';
+import { PageFooter } from './PageFooter';
 import { Screen } from './Screen';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -17,11 +18,7 @@ export function Page({ footer, children, ...head }: Props): ReactNode {
   return (
     <Screen
       top={'hero' in head ? 'hero' : 'page'}
-      footer={
-        footer ? (
-          <View style={[layout.column, styles.footer]}>{footer}</View>
-        ) : null
-      }
+      footer={footer ? <PageFooter>{footer}</PageFooter> : null}
     >
       {'title' in head && <TitleBar {...head} />}
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -43,5 +40,4 @@ export function Page({ footer, children, ...head }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.xl },
   underHero: { paddingTop: space.md },
-  footer: { gap: space.field, paddingVertical: space.sm },
 });

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { dayOfMonth, type Day } from '../../../core/dates/day';
 import { formatDay } from '../../../core/dates/formatDay';
 import { findJob, jobName, type Job } from '../../../core/jobs/job';
-import { formatMoney, formatMoneyShort } from '../../../core/money/formatMoney';
+import {
+  formatMoney,
+  formatMoneyNarrow,
+} from '../../../core/money/formatMoney';
 import { countOf, joinParts } from '../../../core/text/text';
 import type { DayCell } from '../../../core/totals/monthGrid';
 import { AppText } from '../../../ui/components/AppText';
@@ -79,7 +82,7 @@ export const CalendarCell = memo(function CalendarCell({
               selectable={false}
               fitWidth={width - 6}
             >
-              {formatMoneyShort(net, symbol.length > 1 ? '' : symbol)}
+              {formatMoneyNarrow(net, symbol)}
             </AppText>
             <View style={styles.dots}>
               {jobIds.slice(0, MOST_DOTS).map((id, index) => (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   formatMoney,
-  formatMoneyShort,
+  formatMoneyNarrow,
   NO_FIGURE,
 } from '../../../core/money/formatMoney';
 import type { Cents } from '../../../core/money/money';
@@ -64,7 +64,7 @@ export function ColumnChart({ averages, leaderId }: ChartProps): ReactNode {
             <AppText variant="cellStrong" fitWidth={labelWidth}>
               {average === null
                 ? NO_FIGURE
-                : formatMoneyShort(average, symbol.length > 1 ? '' : symbol)}
+                : formatMoneyNarrow(average, symbol)}
             </AppText>
           </View>
           <AppText variant="cell" fitWidth={labelWidth}>
