@@ -1,4 +1,5 @@
-import { backupWith, shiftOn } from './support/backups.mjs';
+import { backupWith, fourYears, shiftOn } from './support/backups.mjs';
+import { scrollUntilVisible } from './support/scrolling.mjs';
 import { expect, test } from './support/test.mjs';
 
 test.beforeEach(async ({ app, page }) => {
@@ -23,4 +24,12 @@ test('editing a result updates the results', async ({ app }) => {
   await app.keys('140');
   await app.tap('Save');
   await expect(app.text('$434.00')).toBeVisible();
+});
+
+test('scrolling reaches the oldest of 560 results', async ({ app, page }) => {
+  await app.launch({ backup: fourYears });
+  await app.tap('Search');
+  await page.keyboard.type('bistro');
+  await app.id('shift-row').first().hover();
+  await scrollUntilVisible(page, app.text(/Jan \d+, 2023/).first(), 3000);
 });

@@ -13,22 +13,9 @@ import {
 } from 'react-native';
 import type { Shift } from '../../core/shifts/shift';
 import { FLOATING_CLEARANCE } from './BrowseScreen';
-import {
-  getRowHeight,
-  useRowMetrics,
-  type ShiftRowVariant,
-} from './rowMetrics';
-import {
-  BORDER_WIDTH,
-  ShiftListItem,
-  type ShiftListItemProps,
-} from './ShiftListItem';
-
-export interface ShiftGroup {
-  title: string;
-  figure?: string;
-  shifts: readonly Shift[];
-}
+import { computeListLayout, type ShiftGroup } from './listLayout';
+import { useRowMetrics, type ShiftRowVariant } from './rowMetrics';
+import { ShiftListItem } from './ShiftListItem';
 
 // In viewport heights. The window grows on the first scroll, so a period change renders few hidden rows.
 const IDLE_WINDOW_SIZE = 1.2;
@@ -39,63 +26,10 @@ interface Props {
   variant?: ShiftRowVariant;
   header?: ReactNode;
   onScroll?(): void;
-  onEndReached?(): void;
-}
-
-interface Item extends ShiftListItemProps {
-  /** Distance from the end of the header. */
-  offset: number;
-  height: number;
-}
-
-function useItems(
-  groups: readonly ShiftGroup[],
-  variant: ShiftRowVariant,
-): Item[] {
-  const metrics = useRowMetrics();
-  return useMemo(() => {
-    const items: Item[] = [];
-    let offset = 0;
-    for (const { title, figure, shifts } of groups) {
-      for (const shift of shifts) {
-        const isFirst = shift === shifts[0];
-        const isLast = shift === shifts[shifts.length - 1];
-        const height =
-          getRowHeight(shift, variant, metrics) +
-          (isFirst ? metrics.headingHeight : 0) +
-          (isLast ? 2 : 1) * BORDER_WIDTH;
-        items.push({
-          shift,
-          variant,
-          title: isFirst ? title : undefined,
-          figure: isFirst ? figure : undefined,
-          isLast,
-          metrics,
-          offset,
-          height,
-        });
-        offset += height;
-      }
-    }
-    return items;
-  }, [groups, variant, metrics]);
-}
-
-function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
-  return (
-    <ShiftListItem
-      shift={item.shift}
-      variant={item.variant}
-      title={item.title}
-      figure={item.figure}
-      isLast={item.isLast}
-      metrics={item.metrics}
-    />
-  );
 }
 
 // Keyed by index, so that a period change updates the mounted rows instead of remounting them.
-function getItemKey(_item: Item, index: number): string {
+function getItemKey(_shift: Shift, index: number): string {
   return String(index);
 }
 
@@ -105,27 +39,53 @@ export function ShiftList({
   variant = 'dated',
   header,
   onScroll,
-  onEndReached,
 }: Props): ReactNode {
-  const items = useItems(groups, variant);
+  const metrics = useRowMetrics();
+  const { shifts, offsets, groupsByFirstIndex } = useMemo(
+    () => computeListLayout(groups, variant, metrics),
+    [groups, variant, metrics],
+  );
   const headerHeight = useRef(0);
-  const [scrolledItems, setScrolledItems] = useState<Item[]>();
+  const [scrolledShifts, setScrolledShifts] = useState<Shift[]>();
 
   function handleScroll(): void {
-    setScrolledItems(items);
+    setScrolledShifts(shifts);
     onScroll?.();
+  }
+
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<Shift>): ReactElement {
+    const startingGroup = groupsByFirstIndex.get(index);
+    return (
+      <ShiftListItem
+        shift={item}
+        variant={variant}
+        title={startingGroup?.title}
+        figure={startingGroup?.figure}
+        isLast={
+          index === shifts.length - 1 || groupsByFirstIndex.has(index + 1)
+        }
+        metrics={metrics}
+      />
+    );
   }
 
   return (
     <FlatList
-      data={items}
+      data={shifts}
       renderItem={renderItem}
       keyExtractor={getItemKey}
-      getItemLayout={(_data, index) => ({
-        index,
-        length: items[index]?.height ?? 0,
-        offset: headerHeight.current + (items[index]?.offset ?? 0),
-      })}
+      getItemLayout={(_data, index) => {
+        const top = offsets[index] ?? 0;
+        const bottom = offsets[index + 1] ?? top;
+        return {
+          index,
+          length: bottom - top,
+          offset: headerHeight.current + top,
+        };
+      }}
       ListHeaderComponent={
         <View
           onLayout={event => {
@@ -136,10 +96,9 @@ export function ShiftList({
         </View>
       }
       onScroll={handleScroll}
-      onEndReached={onEndReached}
       initialNumToRender={7}
       windowSize={
-        scrolledItems === items ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE
+        scrolledShifts === shifts ? SCROLLING_WINDOW_SIZE : IDLE_WINDOW_SIZE
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

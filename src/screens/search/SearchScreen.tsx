@@ -13,14 +13,11 @@ import { TitleBar } from '../../ui/components/TitleBar';
 import { layout } from '../../ui/layout';
 import { space } from '../../ui/tokens';
 
-const PAGE_SIZE = 200;
-
 export function SearchScreen(): ReactNode {
   const history = useBook(book => book.history);
   const jobs = useBook(book => book.jobs);
   const symbol = useSymbol();
   const [query, setQuery] = useState('');
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   // Deferred, so that a long history never delays the screen opening or the typed character.
   const deferredQuery = useDeferredValue<string | null>(query, null);
   const isMounted = deferredQuery !== null;
@@ -32,21 +29,16 @@ export function SearchScreen(): ReactNode {
     () => searchShifts(index, deferredQuery ?? ''),
     [index, deferredQuery],
   );
-  const net = useMemo(() => totalsOf(shifts).net, [shifts]);
   const groups = useMemo(
     () => [
       {
         title: countOf(shifts.length, 'shift'),
-        figure: formatMoney(net, symbol),
-        shifts: shifts.slice(0, rowLimit),
+        figure: formatMoney(totalsOf(shifts).net, symbol),
+        shifts,
       },
     ],
-    [shifts, net, symbol, rowLimit],
+    [shifts, symbol],
   );
-
-  function loadNextPage(): void {
-    if (rowLimit < shifts.length) setRowLimit(rowLimit + PAGE_SIZE);
-  }
 
   const emptyState = deferredQuery?.trim() ? (
     <EmptyState
@@ -80,7 +72,6 @@ export function SearchScreen(): ReactNode {
       <ShiftList
         variant="search"
         groups={groups}
-        onEndReached={loadNextPage}
         header={
           shifts.length === 0 && (
             <View style={[layout.column, styles.section]}>{emptyState}</View>

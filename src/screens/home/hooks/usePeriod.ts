@@ -9,7 +9,7 @@ import {
 } from '../../../core/totals/comparePeriods';
 import { sectionsOf } from '../../../core/totals/sections';
 import { totalsOf, type Totals } from '../../../core/totals/totals';
-import type { ShiftGroup } from '../../../features/shifts/ShiftList';
+import type { ShiftGroup } from '../../../features/shifts/listLayout';
 import {
   useBook,
   useSymbol,
