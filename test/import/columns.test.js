@@ -127,6 +127,12 @@ test.each([
     ['Hours,Minutes', '6.5,390'],
     { hours: 6.5 },
   ],
+  [
+    'hours plus minutes with a unit',
+    ['Hours,Minutes', '6,30 min'],
+    { hours: 6.5 },
+  ],
+  ['hours from minutes alone', ['Minutes,Cash', '390,'], { hours: 6.5 }],
   ['hours from a time span', ['Hours', '4pm - 10:30pm'], { hours: 6.5 }],
   [
     'the rate from wages and hours',

@@ -28,6 +28,8 @@ const TOTAL_CELL =
   /^\s*((grand|week(ly)?|month(ly)?|year(ly)?|period) )?(sub)?totals?:?\s*$/i;
 const FIGURE_ROLES: ColumnRole[] = [
   'hours',
+  'minutes',
+  'overtimeHours',
   'startTime',
   'cashTips',
   'cardTips',

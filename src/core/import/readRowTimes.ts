@@ -39,13 +39,23 @@ function computeHoursFromTimes(
   return hoursBetween(start, end);
 }
 
+function readMinutes(row: TableRow, context: RowContext): number | undefined {
+  const duration = readDuration(row, 'minutes', context);
+  if (duration === undefined) return undefined;
+  // "30 min" and "0:30" are parsed as hours; only a bare number is already in minutes.
+  const hasUnit = getRoleValues(row, 'minutes', context).some(text =>
+    /[hm:]/i.test(text),
+  );
+  return hasUnit ? duration * 60 : duration;
+}
+
 /** Undefined when the row has neither hours nor minutes. */
 function readEnteredHours(
   row: TableRow,
   context: RowContext,
 ): number | undefined {
   const hours = readDuration(row, 'hours', context);
-  const minutes = readDuration(row, 'minutes', context);
+  const minutes = readMinutes(row, context);
   if (minutes === undefined) return hours;
   // 60 minutes or more is the whole duration, not a remainder.
   return (minutes < 60 ? (hours ?? 0) : 0) + minutes / 60;

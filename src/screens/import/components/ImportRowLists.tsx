@@ -111,7 +111,7 @@ export function ImportRowLists({
           <SwitchRow
             key={line}
             title={formatTitle(shift)}
-            detail={`${jobName(jobs, shift.jobId)} already has ${formatMoney(netOf(storedShift), symbol)} that day`}
+            detail={`${jobName(jobs, storedShift.jobId)} already has ${formatMoney(netOf(storedShift), symbol)} that day`}
             on={acceptedLines.has(line)}
             onChange={isOn => setLineAccepted(line, isOn)}
           />
