@@ -151,3 +151,16 @@ test('a double tap on Save makes one shift, and a filter that would hide it wide
   await expect(app.control('Job filter, All jobs')).toBeVisible();
   await expect(app.id('total-shifts')).toHaveText('1');
 });
+
+test('at 320x568 the error of the focused field is above the keypad', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ backup: backupWith() });
+  await app.tap('Add shift', 'Hours');
+  await app.keys('31');
+  await expect(app.text("Hours can't be more than 24")).toBeInViewport({
+    ratio: 0.99,
+  });
+});

@@ -80,3 +80,13 @@ test('the tallest bar spans the full height of the plot', async ({
     .boundingBox();
   expect(await bar.boundingBox()).toMatchObject({ y, height });
 });
+
+test('at 320x568 the price is in view together with Buy', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ backup: backupWith() });
+  await app.tap('Insights', 'See Premium');
+  await expect(app.text(/^Renews at \$19\.99/)).toBeInViewport({ ratio: 0.99 });
+});

@@ -103,3 +103,4 @@ export const space = {
 export const TOUCH_TARGET = 44;
 export const FLOATING_BUTTON_SIZE = 52;
 export const MAX_COLUMN_WIDTH = 560;
+export const SHORT_SCREEN_HEIGHT = 700;

@@ -26,3 +26,13 @@ export function fieldWidths(
     ? widths
     : fieldWidths(fields, lineWidth, Math.ceil(perLine / 2));
 }
+
+/** The number of fields on each line, given the `widths` that `fieldWidths` returned. */
+export function countFieldsPerLine(
+  widths: readonly number[],
+  lineWidth: number,
+): number {
+  const totalWidth = widths.reduce((sum, width) => sum + width, 0);
+  const lineCount = Math.round(totalWidth / lineWidth);
+  return Math.ceil(widths.length / lineCount);
+}

@@ -10,7 +10,8 @@ import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
 import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
-import { space } from '../../ui/tokens';
+import { useViewport } from '../../ui/theme';
+import { SHORT_SCREEN_HEIGHT, space } from '../../ui/tokens';
 import { ProductChoice } from './components/ProductChoice';
 import { PurchaseButtons } from './components/PurchaseButtons';
 import { StoreStatus } from './components/StoreStatus';
@@ -44,6 +45,8 @@ export function PremiumScreen(): ReactNode {
   const navigation = useStackNavigation();
   const { premiumStore } = useStores();
   const { isPremium, products } = useStore(premiumStore);
+  // On a short screen the benefits would push the price out of view while Buy stays visible.
+  const showsPlanFirst = useViewport().height < SHORT_SCREEN_HEIGHT;
   const [selectedId, setSelectedId] = useState<string>();
   const selectedProduct =
     products?.find(product => product.id === selectedId) ?? products?.[0];
@@ -89,12 +92,13 @@ export function PremiumScreen(): ReactNode {
         <PurchaseButtons product={isPremium ? undefined : selectedProduct} />
       }
     >
+      {showsPlanFirst && renderPlan()}
       <RowGroup>
         {BENEFITS.map(benefit => (
           <ListRow key={benefit.title} {...benefit} />
         ))}
       </RowGroup>
-      {renderPlan()}
+      {!showsPlanFirst && renderPlan()}
       <Hint text="Recording, totals and exporting are always free." />
     </Page>
   );

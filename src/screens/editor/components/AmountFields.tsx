@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { shownText } from '../../../core/editor/editing';
 import type { AmountField } from '../../../core/editor/shiftForm';
+import { chunked } from '../../../core/lists/lists';
 import { symbolPrefix } from '../../../core/money/formatMoney';
 import { hoursInWords } from '../../../core/shifts/hours';
 import { useSymbol } from '../../../stores/stores';
@@ -12,7 +13,7 @@ import { layout } from '../../../ui/layout';
 import { estimateTextWidth } from '../../../ui/textWidth';
 import { useTheme, useViewport } from '../../../ui/theme';
 import type { TextVariant } from '../../../ui/tokens';
-import { fieldWidths } from '../fieldWidths';
+import { countFieldsPerLine, fieldWidths } from '../fieldWidths';
 import { useEditing, useReading } from '../hooks/editorContext';
 import { AmountInput, shortLabel } from './AmountInput';
 
@@ -70,27 +71,33 @@ function FieldRow({
       ),
     ),
   );
-  const errors = useReading(
-    useShallow(reading =>
-      shares.flatMap(([field]) => reading.errors[field] ?? []),
-    ),
-  );
+  const errors = useReading(useShallow(reading => reading.errors));
+  const fields = shares.map(([field], index) => ({
+    field,
+    width: widths[index] ?? contentWidth,
+  }));
+  const lines = chunked(fields, countFieldsPerLine(widths, contentWidth));
+  // One flat list, so that an input keeps its focus when the fields re-wrap.
   return (
-    <>
-      <View style={layout.wrap}>
-        {shares.map(([field], index) => (
+    <View style={layout.wrap}>
+      {lines.flatMap(line => [
+        ...line.map(({ field, width }) => (
           <AmountInput
             key={field}
             field={field}
             variant={variant}
-            width={widths[index] ?? contentWidth}
+            width={width}
           />
-        ))}
-      </View>
-      {errors.map(error => (
-        <Hint key={error} kind="error" text={error} />
-      ))}
-    </>
+        )),
+        ...line
+          .filter(({ field }) => errors[field])
+          .map(({ field }) => (
+            <View key={`${field}-error`} style={{ width: contentWidth }}>
+              <Hint kind="error" text={errors[field]} />
+            </View>
+          )),
+      ])}
+    </View>
   );
 }
 

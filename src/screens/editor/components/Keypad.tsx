@@ -11,7 +11,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Icon, type IconName } from '../../../ui/components/Icon';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useTheme, useViewport } from '../../../ui/theme';
-import { space, TOUCH_TARGET } from '../../../ui/tokens';
+import { SHORT_SCREEN_HEIGHT, space, TOUCH_TARGET } from '../../../ui/tokens';
 import { useEditor } from '../hooks/editorContext';
 
 interface Key {
@@ -66,14 +66,12 @@ const ROWS: (Key | null)[][] = [
   ],
 ];
 
-const SHORT_SCREEN = 700;
-
 export const Keypad = memo(function Keypad(): ReactNode {
   const editor = useEditor();
   const { fill } = useTheme();
   const { height, contentWidth } = useViewport();
-  const gap = height < SHORT_SCREEN ? 4 : space.xs;
-  const rowStep = (height < SHORT_SCREEN ? TOUCH_TARGET : 46) + gap;
+  const gap = height < SHORT_SCREEN_HEIGHT ? 4 : space.xs;
+  const rowStep = (height < SHORT_SCREEN_HEIGHT ? TOUCH_TARGET : 46) + gap;
   const columnStep = (contentWidth + space.field + gap) / 4;
   return (
     <View
