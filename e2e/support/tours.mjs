@@ -1,6 +1,7 @@
 import {
   ACTIVE_SUBSCRIPTION,
   backupWith,
+  bar,
   fourYears,
   shiftOn,
 } from './backups.mjs';
@@ -146,6 +147,38 @@ async function tourErrorStates(app, visit, switches) {
   await visit('recovery');
 }
 
+async function tourEdgeCases(app, visit, switches) {
+  const shifts = [
+    shiftOn('2027-01-05'),
+    shiftOn('2027-01-06', { jobId: bar.id, tipOut: 250 }),
+  ];
+  await app.launch({ backup: backupWith(shifts), ...switches });
+  await app.setClock('2027-02-10T20:00');
+  await app.page.reload();
+  await app.tap('Settings');
+  await visit('backup-due');
+  await app.tap('Backup & Export');
+  await app.text(/Latest copy/).waitFor();
+  await app.chooseFile('Import CSV', 'Date,Job,Cash\n5-Jan,Bistro,45');
+  await app.tap('Year', '2027');
+  await visit('import-duplicate');
+  await app.tap('Back', 'Back', 'Premium', 'Yearly');
+  await app.setSwitches({ storeMode: 'slow' });
+  await app.tap('Buy');
+  await visit('buying');
+  await app.tap('Close', 'Insights');
+  await app.id('projection').waitFor();
+  await visit('negative-bar');
+  await app.tap('Job filter', 'Bistro', 'Shift type');
+  await visit('one-bar');
+  await app.page.evaluate(() => window.dev.storage.clear());
+  await app.page.reload();
+  await app.control('Restore').waitFor();
+  await visit('onboarding-snapshot');
+  await app.tap('Skip', 'Settings', 'Backup & Export', /^Delete the copy/);
+  await visit('snapshot-delete');
+}
+
 function bindBackup(runTour, backup) {
   return (app, visit, switches) => runTour(app, visit, { backup, ...switches });
 }
@@ -156,6 +189,7 @@ export const TOURS = {
   insights: bindBackup(tourInsights, fourYears),
   settings: bindBackup(tourSettings, fourYears),
   errors: tourErrorStates,
+  'edge-cases': tourEdgeCases,
 };
 
 export const EXTREME_TOURS = {
