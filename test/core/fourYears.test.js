@@ -3,7 +3,7 @@ import { addToDay } from '../../src/core/dates/day';
 import { ALL_TIME, periodOf } from '../../src/core/dates/period';
 import { formatPlain } from '../../src/core/money/formatMoney';
 import { shiftsIn } from '../../src/core/shifts/history';
-import { monthGrid } from '../../src/core/totals/monthGrid';
+import { buildMonthGrid } from '../../src/core/totals/monthGrid';
 import { totalsOf } from '../../src/core/totals/totals';
 import expected from '../fixtures/four-years.totals.json';
 import { fourYears } from '../support/records';
@@ -68,10 +68,10 @@ describe.each([
   test('puts each day’s net in its calendar cell', () => {
     const cells = Object.keys(expected.byMonth).flatMap(key => {
       const month = periodOf('month', `${key}-01`, 1);
-      return monthGrid(shiftsIn(book.history, month), month, 1).flat();
+      return buildMonthGrid(shiftsIn(book.history, month), month, 1).cells;
     });
     const worked = cells
-      .filter(cell => cell?.shifts.length)
+      .filter(cell => cell.shifts.length)
       .map(cell => [cell.day, formatPlain(cell.net)]);
     expect(Object.fromEntries(worked)).toEqual(expected.netByDay);
   });

@@ -5,7 +5,7 @@ import {
   compareWithPrevious,
   describeComparison,
 } from '../../src/core/totals/comparePeriods';
-import { monthGrid } from '../../src/core/totals/monthGrid';
+import { buildMonthGrid } from '../../src/core/totals/monthGrid';
 import { sectionsOf } from '../../src/core/totals/sections';
 import { totalsOf } from '../../src/core/totals/totals';
 import { aShift, earning } from '../support/records';
@@ -62,10 +62,7 @@ test('cells are shaded against the best day, and zero or negative days get no sh
   const shifts = [40000, 20000, 100, 0, -500].map((net, index) =>
     earning(`2027-01-0${index + 1}`, net),
   );
-  const cells = monthGrid(shifts, january, 1)
-    .flat()
-    .filter(Boolean)
-    .slice(0, 6);
+  const cells = buildMonthGrid(shifts, january, 1).cells.slice(0, 6);
   expect(cells.map(cell => [cell.shade, cell.shifts.length])).toEqual([
     [4, 1],
     [2, 1],
@@ -84,8 +81,6 @@ test.each([
 ])(
   'with week start %i, Friday the 1st is in column %i',
   (weekStart, column) => {
-    expect(monthGrid([], january, weekStart)[0].findIndex(Boolean)).toBe(
-      column,
-    );
+    expect(buildMonthGrid([], january, weekStart).firstColumn).toBe(column);
   },
 );

@@ -104,7 +104,7 @@ test('a failed read leads to recovery, writes nothing, and can be tried again', 
 test('a crash in one screen leaves the others usable', async () => {
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => {}),
-    jest.spyOn(monthGridModule, 'monthGrid').mockImplementation(() => {
+    jest.spyOn(monthGridModule, 'buildMonthGrid').mockImplementation(() => {
       throw new Error('crash');
     }),
   ];

@@ -2,8 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../ui/components/Divider';
 import { SectionLabel } from '../../ui/components/SectionLabel';
-import { layout } from '../../ui/layout';
-import { useTheme } from '../../ui/theme';
+import { useTheme, useViewport } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 import { ShiftRow, type ShiftRowProps } from './ShiftRow';
 
@@ -26,11 +25,14 @@ export const ShiftListItem = memo(function ShiftListItem({
   metrics,
 }: ShiftListItemProps): ReactNode {
   const { fill, stroke } = useTheme();
+  const { contentWidth: width } = useViewport();
   const isFirst = title !== undefined;
   return (
-    <View style={layout.column}>
+    <>
       {isFirst && (
-        <View style={[styles.heading, { height: metrics.headingHeight }]}>
+        <View
+          style={[styles.heading, { width, height: metrics.headingHeight }]}
+        >
           <SectionLabel title={title} figure={figure} />
         </View>
       )}
@@ -41,18 +43,24 @@ export const ShiftListItem = memo(function ShiftListItem({
           stroke.line,
           isFirst && styles.first,
           isLast && styles.last,
+          { width },
         ]}
       >
         {!isFirst && <Divider />}
         <ShiftRow shift={shift} variant={variant} metrics={metrics} />
       </View>
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'flex-end', paddingBottom: space.field },
+  heading: {
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: space.field,
+  },
   segment: {
+    alignSelf: 'center',
     paddingHorizontal: space.md,
     borderLeftWidth: BORDER_WIDTH,
     borderRightWidth: BORDER_WIDTH,

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { monthOf } from '../../core/dates/day';
 import { calendarPeriod } from '../../core/dates/period';
 import { shiftsIn } from '../../core/shifts/history';
-import { monthGrid } from '../../core/totals/monthGrid';
+import { buildMonthGrid } from '../../core/totals/monthGrid';
 import { totalsOf } from '../../core/totals/totals';
 import {
   BrowseScreen,
@@ -32,13 +32,13 @@ export function CalendarScreen(): ReactNode {
   const chosen = useView(view => view.calendarDay) ?? today;
   const firstDay = `${monthOf(chosen)}-01`;
 
-  const { shifts, totals, weeks } = useMemo(() => {
+  const { shifts, totals, grid } = useMemo(() => {
     const month = calendarPeriod('month', firstDay);
     const inMonth = shiftsIn(history, month, job);
     return {
       shifts: inMonth,
       totals: totalsOf(inMonth),
-      weeks: monthGrid(inMonth, month, weekStart),
+      grid: buildMonthGrid(inMonth, month, weekStart),
     };
   }, [history, firstDay, job, weekStart]);
 
@@ -52,7 +52,7 @@ export function CalendarScreen(): ReactNode {
         <View style={[layout.column, styles.content]}>
           <MonthHeader firstDay={firstDay} totals={totals} />
           <JobChips />
-          <MonthCard weeks={weeks} chosen={chosen} />
+          <MonthCard grid={grid} chosen={chosen} />
           <DayShifts
             day={chosen}
             shifts={shifts.filter(shift => shift.date === chosen)}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { computeFittingFontSize } from '../textWidth';
 import { useTheme } from '../theme';
@@ -13,7 +13,7 @@ interface Props extends TextProps {
   fitWidth?: number;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
@@ -43,7 +43,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.7 },

@@ -1,6 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   StatusBar,
@@ -26,9 +32,22 @@ interface Props {
   children: ReactNode;
 }
 
-function WhileFocused({ children }: { children: ReactNode }): ReactNode {
-  return useIsFocused() ? children : null;
-}
+// Memoized because each render of `StatusBar` schedules a native status bar update.
+const FocusedScreenStatus = memo(function FocusedScreenStatus({
+  hasDarkTop,
+}: {
+  hasDarkTop: boolean;
+}): ReactNode {
+  const notice = useContext(NoticeContext);
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+  return (
+    <>
+      <StatusBar barStyle={hasDarkTop ? 'light-content' : 'dark-content'} />
+      {notice}
+    </>
+  );
+});
 
 export function Screen({
   top = 'page',
@@ -40,7 +59,6 @@ export function Screen({
 }: Props): ReactNode {
   const { fill, dark } = useTheme();
   const insets = useSafeAreaInsets();
-  const notice = useContext(NoticeContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -71,12 +89,7 @@ export function Screen({
         ]}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
-        <WhileFocused>
-          <StatusBar
-            barStyle={dark || top === 'hero' ? 'light-content' : 'dark-content'}
-          />
-          {notice}
-        </WhileFocused>
+        <FocusedScreenStatus hasDarkTop={dark || top === 'hero'} />
         {footer}
       </View>
     </KeyboardAvoidingView>

@@ -11,7 +11,6 @@ import { countOf, joinParts } from '../../../core/text/text';
 import type { DayCell } from '../../../core/totals/monthGrid';
 import { AppText } from '../../../ui/components/AppText';
 import { Touchable } from '../../../ui/components/Touchable';
-import { layout } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
 import { radius, type ColorName } from '../../../ui/tokens';
 
@@ -28,6 +27,23 @@ interface Props {
   onChoose(day: Day): void;
 }
 
+const JobDot = memo(function JobDot({
+  color,
+}: {
+  color: string | undefined;
+}): ReactNode {
+  const { stroke, colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.dot,
+        stroke.card,
+        { backgroundColor: color ?? colors.soft },
+      ]}
+    />
+  );
+});
+
 export const CalendarCell = memo(function CalendarCell({
   cell,
   width,
@@ -37,7 +53,7 @@ export const CalendarCell = memo(function CalendarCell({
   chosen,
   onChoose,
 }: Props): ReactNode {
-  const { fill, stroke, colors } = useTheme();
+  const { fill, stroke } = useTheme();
   const { day, shifts, net, shade } = cell;
   const worked = shifts.length > 0;
   const jobIds = [...new Set(shifts.map(shift => shift.jobId))];
@@ -61,7 +77,7 @@ export const CalendarCell = memo(function CalendarCell({
         ', ',
       )}
       onPress={() => onChoose(day)}
-      style={layout.fill}
+      style={{ width }}
     >
       <View
         style={[styles.face, worked && fill[SHADES[shade ?? -1] ?? 'well']]}
@@ -86,16 +102,7 @@ export const CalendarCell = memo(function CalendarCell({
             </AppText>
             <View style={styles.dots}>
               {jobIds.slice(0, MOST_DOTS).map((id, index) => (
-                <View
-                  key={index}
-                  style={[
-                    styles.dot,
-                    stroke.card,
-                    {
-                      backgroundColor: findJob(jobs, id)?.color ?? colors.soft,
-                    },
-                  ]}
-                />
+                <JobDot key={index} color={findJob(jobs, id)?.color} />
               ))}
             </View>
           </>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../../core/dates/day';
 import { weekdayName } from '../../../core/dates/formatDay';
 import { weekdaysFrom } from '../../../core/dates/period';
-import type { DayCell } from '../../../core/totals/monthGrid';
+import type { MonthGrid } from '../../../core/totals/monthGrid';
 import {
   useBook,
   useStores,
@@ -20,6 +20,7 @@ import { space, TOUCH_TARGET } from '../../../ui/tokens';
 import { CalendarCell } from './CalendarCell';
 
 const BORDERS = 2;
+const MIN_CARD_WIDTH = 7 * TOUCH_TARGET + BORDERS + 2;
 
 const WeekdayNames = memo(function WeekdayNames({
   cellWidth,
@@ -27,7 +28,7 @@ const WeekdayNames = memo(function WeekdayNames({
   cellWidth: number;
 }): ReactNode {
   return (
-    <View aria-hidden style={[styles.week, styles.names]}>
+    <View aria-hidden style={styles.names}>
       {weekdaysFrom(useWeekStart()).map(weekday => (
         <AppText
           key={weekday}
@@ -45,10 +46,10 @@ const WeekdayNames = memo(function WeekdayNames({
 });
 
 export function MonthCard({
-  weeks,
+  grid,
   chosen,
 }: {
-  weeks: (DayCell | null)[][];
+  grid: MonthGrid;
   chosen: Day;
 }): ReactNode {
   const { viewStore } = useStores();
@@ -57,45 +58,52 @@ export function MonthCard({
   const symbol = useSymbol();
   const today = useToday();
   // On a narrow phone the card reaches into the gutters to keep each day a full touch target.
-  const roomy = contentWidth - BORDERS - 2 * space.xs >= 7 * TOUCH_TARGET;
-  const padding = roomy ? space.xs : 1;
+  const overhang = Math.max(0, MIN_CARD_WIDTH - contentWidth) / 2;
+  // An integer, so that rounding can never wrap a week's seventh cell.
   const cellWidth = Math.max(
     TOUCH_TARGET,
-    (contentWidth - BORDERS - 2 * padding) / 7,
+    Math.floor((contentWidth - BORDERS - 2 * space.xs) / 7),
   );
-  const marginHorizontal =
-    (contentWidth - 7 * cellWidth - BORDERS) / 2 - padding;
+
   return (
-    <SwipeArea onStep={viewStore.stepCalendar} style={{ marginHorizontal }}>
-      <Card style={[styles.card, { paddingHorizontal: padding }]}>
-        <WeekdayNames cellWidth={cellWidth} />
-        {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((cell, column) =>
-              cell ? (
-                <CalendarCell
-                  key={column}
-                  cell={cell}
-                  width={cellWidth}
-                  jobs={jobs}
-                  symbol={symbol}
-                  isToday={cell.day === today}
-                  chosen={cell.day === chosen}
-                  onChoose={viewStore.chooseCalendarDay}
-                />
-              ) : (
-                <View key={column} style={layout.fill} />
-              ),
-            )}
-          </View>
-        ))}
+    <SwipeArea
+      onStep={viewStore.stepCalendar}
+      style={{ marginHorizontal: -overhang }}
+    >
+      <Card style={styles.card}>
+        <View style={[styles.grid, { width: 7 * cellWidth }]}>
+          <WeekdayNames cellWidth={cellWidth} />
+          <View style={{ width: grid.firstColumn * cellWidth }} />
+          {/* Keyed by day of the month, so that a month step reuses every cell. */}
+          {grid.cells.map((cell, index) => (
+            <CalendarCell
+              key={index}
+              cell={cell}
+              width={cellWidth}
+              jobs={jobs}
+              symbol={symbol}
+              isToday={cell.day === today}
+              chosen={cell.day === chosen}
+              onChoose={viewStore.chooseCalendarDay}
+            />
+          ))}
+        </View>
       </Card>
     </SwipeArea>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.field },
-  week: { flexDirection: 'row' },
-  names: { paddingTop: 2, paddingBottom: 4 },
+  card: {
+    alignItems: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: space.field,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  names: {
+    width: '100%',
+    flexDirection: 'row',
+    paddingTop: 2,
+    paddingBottom: 4,
+  },
 });

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AdSlot } from '../../../services/services';
@@ -15,18 +21,18 @@ interface AdRequestProps {
 
 /** One ad load. A timeout is reported as a failure. */
 function AdRequest({ Slot, onFailed }: AdRequestProps): ReactNode {
-  const [isLoaded, setIsLoaded] = useState(false);
-  const handleLoaded = useCallback(() => setIsLoaded(true), []);
+  const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const cancelTimeout = useCallback(() => clearTimeout(timeout.current), []);
 
-  useEffect(() => {
-    if (isLoaded) return;
-    const timer = setTimeout(onFailed, LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [isLoaded, onFailed]);
+  // A layout effect runs before the effects of `Slot`, which may report a cached ad at once.
+  useLayoutEffect(() => {
+    timeout.current = setTimeout(onFailed, LOAD_TIMEOUT_MS);
+    return cancelTimeout;
+  }, [onFailed, cancelTimeout]);
 
   return (
     <View testID="ad-slot">
-      <Slot onLoaded={handleLoaded} onFailed={onFailed} />
+      <Slot onLoaded={cancelTimeout} onFailed={onFailed} />
     </View>
   );
 }
