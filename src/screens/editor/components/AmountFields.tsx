@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { shownText } from '../../../core/editor/editing';
 import type { AmountField } from '../../../core/editor/shiftForm';
@@ -12,7 +12,7 @@ import { FIELD_SIDES } from '../../../ui/components/TextField';
 import { layout } from '../../../ui/layout';
 import { estimateTextWidth } from '../../../ui/textWidth';
 import { useTheme, useViewport } from '../../../ui/theme';
-import type { TextVariant } from '../../../ui/tokens';
+import { space, type TextVariant } from '../../../ui/tokens';
 import { countFieldsPerLine, fieldWidths } from '../fieldWidths';
 import { useEditing, useReading } from '../hooks/editorContext';
 import { AmountInput, shortLabel } from './AmountInput';
@@ -106,7 +106,11 @@ function Remarks(): ReactNode {
   const tipOutTooLarge = useReading(({ net, valid }) => valid && net < 0);
   return (
     <>
-      <Hint text={!Number.isInteger(hours) && hoursInWords(hours)} />
+      {!Number.isInteger(hours) && (
+        <View style={styles.hoursInWords}>
+          <Hint text={hoursInWords(hours)} />
+        </View>
+      )}
       <Hint
         kind="warning"
         text={tipOutTooLarge && 'Tip out is more than tips and wages together'}
@@ -124,3 +128,8 @@ export function AmountFields(): ReactNode {
     </>
   );
 }
+
+// Takes half of the form's gap on each side, so that the editor fits at 390x844.
+const styles = StyleSheet.create({
+  hoursInWords: { marginVertical: -space.field / 2 },
+});

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tipOutUsesSales } from '../../../core/editor/readForm';
 import { formatMoney } from '../../../core/money/formatMoney';
 import { perHour } from '../../../core/shifts/shift';
@@ -55,8 +56,12 @@ export function Dock({ onSave }: { onSave(): void }): ReactNode {
   const { contentWidth } = useViewport();
   const valid = useReading(reading => reading.valid);
   const typing = useEditing(({ active }) => active !== null);
+  // The inset of a home indicator is margin enough. On Android the inset may hold system buttons.
+  const hasHomeIndicator =
+    useSafeAreaInsets().bottom > 0 && Platform.OS !== 'android';
+  const paddingBottom = hasHomeIndicator ? 0 : space.sm;
   return (
-    <View style={[layout.column, styles.dock]}>
+    <View style={[layout.column, styles.dock, { paddingBottom }]}>
       <View style={[layout.row, styles.summary]}>
         <LiveNet width={contentWidth * (1 - SAVE_SHARE) - space.field} />
         <Button
@@ -78,7 +83,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: 12,
     paddingTop: 12,
-    paddingBottom: space.sm,
   },
   summary: { paddingLeft: space.xs },
 });

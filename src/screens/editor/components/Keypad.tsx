@@ -71,7 +71,7 @@ export const Keypad = memo(function Keypad(): ReactNode {
   const { fill } = useTheme();
   const { height, contentWidth } = useViewport();
   const gap = height < SHORT_SCREEN_HEIGHT ? 4 : space.xs;
-  const rowStep = (height < SHORT_SCREEN_HEIGHT ? TOUCH_TARGET : 46) + gap;
+  const rowStep = TOUCH_TARGET + gap;
   const columnStep = (contentWidth + space.field + gap) / 4;
   return (
     <View

@@ -4,7 +4,7 @@ import { focusField } from '../../../core/editor/editing';
 import { useKeepInView } from '../../../ui/components/FormScroll';
 import { Hint } from '../../../ui/components/Hint';
 import { FIELD_SIDES, TextField } from '../../../ui/components/TextField';
-import { estimateTextWidth } from '../../../ui/textWidth';
+import { estimateLineCount } from '../../../ui/textWidth';
 import { useTheme, useViewport } from '../../../ui/theme';
 import {
   useEditForm,
@@ -27,11 +27,7 @@ export function NoteField(): ReactNode {
   const error = useReading(({ errors }) => errors.note);
   const lines = (note || PROMPT)
     .split('\n')
-    .reduce(
-      (sum, line) =>
-        sum + (Math.ceil(estimateTextWidth(line, type.body) / room) || 1),
-      0,
-    );
+    .reduce((sum, line) => sum + estimateLineCount(line, type.body, room), 0);
   return (
     <>
       <TextField

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatDay } from '../../../core/dates/formatDay';
 import { formatMoney } from '../../../core/money/formatMoney';
 import { netOf } from '../../../core/shifts/shift';
@@ -7,6 +8,7 @@ import { useSymbol, useToday } from '../../../stores/stores';
 import { Button } from '../../../ui/components/Button';
 import { Pair } from '../../../ui/components/Pair';
 import { Sheet } from '../../../ui/components/Sheet';
+import { TOUCH_TARGET } from '../../../ui/tokens';
 import type { EditorActions } from '../editorActions';
 import { useEditing } from '../hooks/editorContext';
 
@@ -27,6 +29,7 @@ export function StoredShiftActions({
         <Button
           kind="plain"
           label="Move to date"
+          style={styles.button}
           onPress={() =>
             openPicker({
               mode: 'date',
@@ -39,6 +42,7 @@ export function StoredShiftActions({
         <Button
           kind="caution"
           label="Delete"
+          style={styles.button}
           onPress={() => setConfirming(true)}
         />
       </Pair>
@@ -60,3 +64,5 @@ export function StoredShiftActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { minHeight: TOUCH_TARGET } });
