@@ -87,8 +87,15 @@ test.each([
   '6.5 hrs',
   '390 min',
   '6:30 h',
+  '6 1/2',
+  '6½',
+  '6 ½ hrs',
 ])('parseDuration reads %j', text => {
   expect(parseDuration(text)).toBe(6.5);
+});
+
+test.each(['1/2', '61/2', '6 1/0'])('parseDuration rejects %j', text => {
+  expect(parseDuration(text)).toBeNull();
 });
 
 test.each([

@@ -12,6 +12,8 @@ const NAMED_TIMES = new Map([
 ]);
 const HOURS_UNIT = /\s*(hours?|hrs?|h)\.?$/i;
 const CLOCK_DURATION = /^(\d+):([0-5]\d)(?::([0-5]\d))?$/;
+// The space keeps "6 1/2" apart from a date such as "1/2".
+const MIXED_FRACTION = /^(\d+) +(\d)[/⁄]([2-9])$/;
 const TIME_SPAN = /^(.+[ap]m?) ?(?:-|–|to) ?(.+[ap]m?)$/i;
 const WORDED_DURATION =
   /^(?:(\d+) ?(?:hours?|hrs?|h),? ?(\d+) ?(?:minutes?|mins?|m)?|(\d+) ?(?:minutes?|mins?|m))$/i;
@@ -42,7 +44,17 @@ export function is24HourTime(text: string): boolean {
   return /^(0\d?|1[3-9]|2[0-4])([:.h]?\d\d){0,2}$/.test(text);
 }
 
-/** Parses "6.5", "6,5", "6:30", "6h 30m", "6.5 hrs" or "4pm-10:30pm" as hours. */
+/** Parses "6 1/2" or "6½". */
+function parseMixedFraction(text: string): number | null {
+  const expanded = text.replace(
+    /[¼-¾⅓⅔]/,
+    glyph => ` ${glyph.normalize('NFKD')}`,
+  );
+  const [, whole, numerator, denominator] = MIXED_FRACTION.exec(expanded) ?? [];
+  return whole ? Number(whole) + Number(numerator) / Number(denominator) : null;
+}
+
+/** Parses "6.5", "6,5", "6 1/2", "6:30", "6h 30m", "6.5 hrs" or "4pm-10:30pm" as hours. */
 export function parseDuration(text: string): number | null {
   if (SCIENTIFIC_NOTATION.test(text)) return Number(text);
   const withoutUnit = text.replace(HOURS_UNIT, '');
@@ -58,6 +70,8 @@ export function parseDuration(text: string): number | null {
     );
   const [start, end] = TIME_SPAN.exec(text)?.slice(1).map(parseTime) ?? [];
   if (start && end) return hoursBetween(start, end);
+  const mixedFraction = parseMixedFraction(withoutUnit);
+  if (mixedFraction !== null) return hoursFromMinutes(mixedFraction * 60);
   // A shift never has thousands of hours, so either mark is the decimal mark.
   return readWrittenNumber(withoutUnit.replace(',', '.'))['.'];
 }

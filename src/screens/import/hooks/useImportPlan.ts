@@ -60,7 +60,12 @@ export function useImportPlan(
       now: clock.now().getTime(),
       generateId: newId,
     };
-    planImport(request, fraction => isCurrent && setProgress(fraction)).then(
+    function handleProgress(fraction: number): void {
+      // Throwing aborts `planImport`, so a superseded run does not slow down its replacement.
+      if (!isCurrent) throw new Error('Import plan superseded by new options');
+      setProgress(fraction);
+    }
+    planImport(request, handleProgress).then(
       plan => isCurrent && setResult({ context, plan }),
       error =>
         isCurrent &&
