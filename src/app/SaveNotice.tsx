@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useStores } from '../stores/stores';
 import { AppText } from '../ui/components/AppText';
@@ -7,6 +7,7 @@ import { TextButton } from '../ui/components/TextButton';
 import { layout } from '../ui/layout';
 import { useTheme } from '../ui/theme';
 import { space } from '../ui/tokens';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 const WORDS =
   'Not saved yet. Keep the app open and free some space on this phone.';
@@ -16,9 +17,7 @@ export function SaveNotice(): ReactNode {
   const { bookStore } = useStores();
   const { fill } = useTheme();
   const failed = useStore(bookStore, state => state.writeFailed);
-  useEffect(() => {
-    if (failed) AccessibilityInfo.announceForAccessibility(WORDS);
-  }, [failed]);
+  useAnnouncement(failed && WORDS);
   if (!failed) return null;
   return (
     <View role="alert" style={fill.danger}>

@@ -6,6 +6,7 @@ import {
   writeSnapshot,
 } from '../../src/core/snapshots/snapshotFiles';
 import { createBackupText, createPicker } from '../support/backupText';
+import { createDeferred } from '../support/deferred';
 import { createMemoryFiles } from '../support/memoryDevices';
 import { aBook, aShift, dailyShifts } from '../support/records';
 import {
@@ -180,4 +181,16 @@ test('browsing postpones a pending snapshot', async () => {
   expect(await listSnapshots(files)).toHaveLength(0);
   await wait(1000);
   expect(await listSnapshots(files)).toHaveLength(2);
+});
+
+test('a slow export shows a progress bar until it completes', async () => {
+  const { files } = await openBackupScreen();
+  const write = createDeferred();
+  jest.spyOn(files, 'write').mockReturnValueOnce(write.promise);
+  await press('Export CSV');
+  await wait(200);
+  expect(screen.getByText('Preparing the file…')).toBeOnTheScreen();
+  write.resolve();
+  await wait(0);
+  expect(screen.queryByText('Preparing the file…')).toBeNull();
 });

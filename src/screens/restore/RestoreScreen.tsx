@@ -20,6 +20,7 @@ import { Hint } from '../../ui/components/Hint';
 import { Page } from '../../ui/components/Page';
 import { RadioList } from '../../ui/components/RadioList';
 import { SectionLabel } from '../../ui/components/SectionLabel';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const MERGE_OPTION: Option<RestoreMode> = {
   value: 'merge',
@@ -55,6 +56,9 @@ function RestoreForm({
   const preview = useMemo(
     () => mode && previewRestore(book, backup, mode),
     [book, backup, mode],
+  );
+  useAnnouncement(
+    preview && joinParts([preview.summary, preview.warning], '. '),
   );
 
   function applyChange(): Promise<void> {
@@ -101,7 +105,7 @@ function RestoreForm({
         onChange={setMode}
       />
       {preview && (
-        <Card aria-live="polite">
+        <Card>
           <AppText variant="strong">{preview.summary}</AppText>
           <Hint kind="warning" text={preview.warning} />
           <Hint

@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
 import { useTheme } from '../theme';
 import { space } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,10 +23,7 @@ interface Props {
 /** A line of help or an error under the thing it is about. */
 export function Hint({ kind = 'note', text }: Props): ReactNode {
   const { type } = useTheme();
-  useEffect(() => {
-    if ((kind === 'error' || kind === 'warning') && text)
-      AccessibilityInfo.announceForAccessibility(text);
-  }, [kind, text]);
+  useAnnouncement((kind === 'error' || kind === 'warning') && text);
   if (!text) return null;
   const { color, icon } = KINDS[kind];
   return (

@@ -1,10 +1,12 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { layout } from '../layout';
 import { space, type ColorName } from '../tokens';
 import { IconButton } from './IconButton';
 
 interface Props {
+  /** The current step, as a screen reader announces it after Previous or Next. */
+  announcement: string;
   color?: ColorName;
   onStep(by: number): void;
   children?: ReactNode;
@@ -14,7 +16,7 @@ const StepButton = memo(function StepButton({
   delta,
   color,
   onStep,
-}: Omit<Props, 'children'> & { delta: -1 | 1 }): ReactNode {
+}: Pick<Props, 'color' | 'onStep'> & { delta: -1 | 1 }): ReactNode {
   return (
     <IconButton
       icon={delta < 0 ? 'chevron-left' : 'chevron-right'}
@@ -27,12 +29,31 @@ const StepButton = memo(function StepButton({
 });
 
 /** Previous and Next arrows on either side of what they step through. */
-export function Stepper({ color, onStep, children }: Props): ReactNode {
+export function Stepper({
+  announcement,
+  color,
+  onStep,
+  children,
+}: Props): ReactNode {
+  const isAnnouncementPending = useRef(false);
+  const handleStep = useCallback(
+    (delta: number) => {
+      isAnnouncementPending.current = true;
+      onStep(delta);
+    },
+    [onStep],
+  );
+
+  useEffect(() => {
+    if (!isAnnouncementPending.current) return;
+    isAnnouncementPending.current = false;
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
   return (
     <View style={styles.row}>
-      <StepButton delta={-1} color={color} onStep={onStep} />
+      <StepButton delta={-1} color={color} onStep={handleStep} />
       {children ? <View style={layout.fill}>{children}</View> : null}
-      <StepButton delta={1} color={color} onStep={onStep} />
+      <StepButton delta={1} color={color} onStep={handleStep} />
     </View>
   );
 }

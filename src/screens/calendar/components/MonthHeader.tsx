@@ -32,11 +32,12 @@ export const MonthHeader = memo(function MonthHeader({
     countOf(totals.count, 'shift'),
     describeHours(totals.hours),
   ]);
+  const spokenSummary = `${title}, ${net}${rest}`;
   return (
     <View style={layout.row}>
       <View role="heading" style={layout.fill}>
         <Touchable
-          aria-label={`${title}, ${net}${rest}`}
+          aria-label={spokenSummary}
           accessibilityHint="Jumps to another month or year"
           onPress={() => setJumping(true)}
         >
@@ -49,7 +50,7 @@ export const MonthHeader = memo(function MonthHeader({
           </AppText>
         </Touchable>
       </View>
-      <Stepper onStep={viewStore.stepCalendar} />
+      <Stepper announcement={spokenSummary} onStep={viewStore.stepCalendar} />
       {jumping && (
         <JumpSheet
           to="month"

@@ -32,10 +32,15 @@ export function PeriodNet({ period, net, comparison }: Props): ReactNode {
   const title = formatPeriod(period, useToday());
   const amount = formatMoney(net, symbol);
   const compared = comparison && describeComparison(comparison, symbol);
+  const spokenSummary = joinParts([title, amount, compared], ', ');
   return (
-    <Stepper color="heroText" onStep={viewStore.stepHome}>
+    <Stepper
+      announcement={spokenSummary}
+      color="heroText"
+      onStep={viewStore.stepHome}
+    >
       <Touchable
-        aria-label={joinParts(['Net income', title, amount, compared], ', ')}
+        aria-label={`Net income, ${spokenSummary}`}
         accessibilityHint="Jumps to another month or year"
         onPress={() => setJumping(true)}
       >

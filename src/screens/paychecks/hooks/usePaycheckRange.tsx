@@ -59,11 +59,12 @@ export function usePaycheckRange(payPeriod: PayPeriod | undefined): {
         <DateRangeFields range={range} onChange={setCustomRange} />
       ) : (
         <Stepper
+          announcement={formatRange(range)}
           onStep={step =>
             setAnchorDay(addToDay(step < 0 ? range.from : range.to, step))
           }
         >
-          <AppText aria-live="polite" variant="strong" align="center">
+          <AppText variant="strong" align="center">
             {formatRange(range)}
           </AppText>
         </Stepper>
