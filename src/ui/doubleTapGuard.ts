@@ -9,6 +9,7 @@ interface Tap {
   timeMs: number;
 }
 
+let lastTap: Tap | null = null;
 let guardedTap: Tap | null = null;
 
 // Uses the touch's own timestamp, because mounting a screen can delay the second tap's handler.
@@ -20,11 +21,15 @@ function readTap({ nativeEvent, timeStamp }: GestureResponderEvent): Tap {
   };
 }
 
-/** An undefined `event`, or a press without a position (keyboard, screen reader), disarms the guard. */
-export function armDoubleTapGuard(
-  event: GestureResponderEvent | undefined,
-): void {
-  guardedTap = event?.nativeEvent.pageX ? readTap(event) : null;
+/** Disarms the guard. A press without a position (keyboard, screen reader) can't be guarded. */
+export function recordTap(event: GestureResponderEvent | undefined): void {
+  lastTap = event?.nativeEvent.pageX ? readTap(event) : null;
+  guardedTap = null;
+}
+
+/** Call when the last tap has put another control under the finger. */
+export function guardLastTap(): void {
+  guardedTap = lastTap;
 }
 
 /** Whether `event` repeats the guarded tap, whichever control is now at that position. */

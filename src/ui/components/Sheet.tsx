@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardLastTap } from '../doubleTapGuard';
 import { layout } from '../layout';
 import { useReduceMotion, useTheme } from '../theme';
 import { radius, space, TOUCH_TARGET } from '../tokens';
@@ -25,6 +26,8 @@ export function Sheet({
 }: Props): ReactNode {
   const { fill, stroke } = useTheme();
   const insets = useSafeAreaInsets();
+  // On unmount, because closing puts the screen's controls under the finger.
+  useLayoutEffect(() => guardLastTap, []);
   return (
     <Modal
       transparent

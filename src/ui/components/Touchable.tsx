@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { armDoubleTapGuard, isRepeatedTap } from '../doubleTapGuard';
+import { guardLastTap, isRepeatedTap, recordTap } from '../doubleTapGuard';
 import { TOUCH_TARGET } from '../tokens';
 
 export interface TouchableProps extends Omit<
@@ -30,7 +30,8 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   function handlePress(event: GestureResponderEvent): void {
     if (isRepeatedTap(event)) return;
-    armDoubleTapGuard(guardsDoubleTap ? event : undefined);
+    recordTap(event);
+    if (guardsDoubleTap) guardLastTap();
     onPress?.(event);
   }
   return (

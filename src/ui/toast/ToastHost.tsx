@@ -52,6 +52,7 @@ function ToastCard({
       </View>
       {onUndo && (
         <TextButton
+          guardsDoubleTap
           label="Undo"
           // The toast's pan responder would otherwise take over a touch that moves 2 points.
           cancelable={false}

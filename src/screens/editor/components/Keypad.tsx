@@ -10,6 +10,7 @@ import { BACKSPACE } from '../../../core/editor/keypad';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon, type IconName } from '../../../ui/components/Icon';
 import { Touchable } from '../../../ui/components/Touchable';
+import { guardLastTap } from '../../../ui/doubleTapGuard';
 import { useTheme, useViewport } from '../../../ui/theme';
 import { SHORT_SCREEN_HEIGHT, space, TOUCH_TARGET } from '../../../ui/tokens';
 import { useEditor } from '../hooks/editorContext';
@@ -73,6 +74,12 @@ export const Keypad = memo(function Keypad(): ReactNode {
   const gap = height < SHORT_SCREEN_HEIGHT ? 4 : space.xs;
   const rowStep = TOUCH_TARGET + gap;
   const columnStep = (contentWidth + space.field + gap) / 4;
+
+  function handlePress(key: Key): void {
+    editor.setState(key.press);
+    // Hiding the keypad moves Save under the finger.
+    if (editor.getState().active === null) guardLastTap();
+  }
   return (
     <View
       role="group"
@@ -86,7 +93,7 @@ export const Keypad = memo(function Keypad(): ReactNode {
               <Touchable
                 key={key.name}
                 aria-label={key.name}
-                onPress={() => editor.setState(key.press)}
+                onPress={() => handlePress(key)}
                 style={[
                   styles.key,
                   key.command ? fill.heroWell : fill.heroKey,

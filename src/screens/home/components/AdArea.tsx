@@ -19,10 +19,12 @@ function AdConsentCard(): ReactNode {
       </AppText>
       <View style={layout.spread}>
         <TextButton
+          guardsDoubleTap
           label="No thanks"
           onPress={() => void bookStore.setAdsConsent(false)}
         />
         <TextButton
+          guardsDoubleTap
           label="Allow ads"
           onPress={() => void bookStore.setAdsConsent(true)}
         />
