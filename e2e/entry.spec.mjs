@@ -180,3 +180,18 @@ test('at 320x568 the error of the focused field is above the keypad', async ({
     ratio: 0.99,
   });
 });
+
+test('a long note scrolls under its label without showing through', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ backup: backupWith() });
+  await app.tap('Add shift', 'Note');
+  const clip = await app.text('Note').boundingBox();
+  const expectedPixels = await page.screenshot({ clip });
+  await page.keyboard.type('A line of the note\n'.repeat(9));
+  expect(
+    await app.control('Note').evaluate(note => note.scrollTop),
+  ).toBeGreaterThan(0);
+  expect((await page.screenshot({ clip })).equals(expectedPixels)).toBe(true);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../theme';
 import { radius, space } from '../tokens';
@@ -10,15 +10,40 @@ interface Props {
   label: string;
   focused?: boolean;
   invalid?: boolean;
+  /** Hides text that scrolls under the label. */
+  hasOpaqueLabel?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
+
+const FieldLabel = memo(function FieldLabel({
+  label,
+  invalid,
+  hasOpaqueLabel,
+}: Pick<Props, 'label' | 'invalid' | 'hasOpaqueLabel'>): ReactNode {
+  const { fill } = useTheme();
+  return (
+    <View
+      style={[styles.label, hasOpaqueLabel && [styles.opaqueLabel, fill.card]]}
+    >
+      <AppText
+        aria-hidden
+        variant="caption"
+        color={invalid ? 'danger' : 'soft'}
+        numberOfLines={1}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+});
 
 /** A field's box and label. The control inside spans the whole box, so that all of it can be tapped. */
 export function FieldFrame({
   label,
   focused,
   invalid,
+  hasOpaqueLabel,
   style,
   children,
 }: Props): ReactNode {
@@ -26,15 +51,11 @@ export function FieldFrame({
   const edge = stroke[invalid ? 'danger' : focused ? 'gold' : 'line'];
   return (
     <View style={[styles.frame, fill.card, edge, style]}>
-      <AppText
-        aria-hidden
-        variant="caption"
-        color={invalid ? 'danger' : 'soft'}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      <FieldLabel
+        label={label}
+        invalid={invalid}
+        hasOpaqueLabel={hasOpaqueLabel}
+      />
       {focused && <View style={[styles.ring, edge]} />}
       {children}
     </View>
@@ -59,13 +80,23 @@ export function useFieldInsets(): {
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.md },
-  label: { position: 'absolute', top: 9, left: FIELD_PADDING, right: 2 },
+  label: {
+    position: 'absolute',
+    top: 0,
+    left: FIELD_PADDING,
+    right: 2,
+    paddingTop: 9,
+    pointerEvents: 'none',
+  },
+  opaqueLabel: { right: FIELD_PADDING, zIndex: 1 },
   ring: {
     position: 'absolute',
     top: -2,
     right: -2,
     bottom: -2,
     left: -2,
+    zIndex: 1,
+    pointerEvents: 'none',
     borderWidth: 2.5,
     borderRadius: radius.md + 1,
   },

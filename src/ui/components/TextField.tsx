@@ -52,6 +52,7 @@ export function TextField({
   const box = {
     ...insets,
     paddingLeft: FIELD_PADDING + estimateTextWidth(prefix, face),
+    paddingRight: input.multiline ? FIELD_PADDING : insets.paddingRight,
     minHeight: insets.paddingTop + lineHeight + insets.paddingBottom,
   };
   return (
@@ -59,6 +60,7 @@ export function TextField({
       label={label}
       focused={active ?? focused}
       invalid={invalid}
+      hasOpaqueLabel={input.multiline}
       style={style}
     >
       {prefix ? (
