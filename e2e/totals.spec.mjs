@@ -1,5 +1,5 @@
 import { backupWith, bar, fourYears, shiftOn } from './support/backups.mjs';
-import { scrollUntilVisible } from './support/scrolling.mjs';
+import { scrollUntilVisible, swipeRight } from './support/scrolling.mjs';
 import { expect, test } from './support/test.mjs';
 
 test('acceptance 1: a fresh install has no shifts and zero totals', async ({
@@ -92,28 +92,12 @@ test('swipes step, the title jumps, and one tap returns to today', async ({
   app,
   page,
 }) => {
-  const touch = await page.context().newCDPSession(page);
-  async function swipeRight(y) {
-    await touch.send('Input.dispatchTouchEvent', {
-      type: 'touchStart',
-      touchPoints: [{ x: 100, y }],
-    });
-    for (const x of [130, 170, 220, 280])
-      await touch.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: [{ x, y }],
-      });
-    await touch.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-    });
-  }
   await app.launch({ backup: fourYears });
   await expect(app.id('total-net')).toHaveText('$0.00');
-  await swipeRight(170);
+  await swipeRight(page, 170);
   await expect(app.id('total-net')).toHaveText('$278.37');
   await app.tap('Today', 'Calendar');
-  await swipeRight(260);
+  await swipeRight(page, 260);
   await app.tap('December 2026', '2023', 'February 2023');
   await expect(app.control('February 2023')).toHaveAccessibleName(
     /\$3,804\.50 net · 19 shifts/,
@@ -145,3 +129,19 @@ for (const width of [320, 375, 393, 412])
       expect(cell.x).toBeCloseTo(heading.x, 0);
     }
   });
+
+test('a swipe on a shift row steps the period and does not open the shift', async ({
+  app,
+  page,
+}) => {
+  await app.launch({
+    backup: backupWith([
+      shiftOn('2026-12-30', { cashTips: 50 }),
+      shiftOn('2027-01-05'),
+    ]),
+  });
+  const row = await app.id('shift-row').boundingBox();
+  await swipeRight(page, row.y + row.height / 2);
+  await expect(app.id('total-net')).toHaveText('$177.00');
+  await expect(app.text('Edit shift')).toBeHidden();
+});

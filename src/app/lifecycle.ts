@@ -19,6 +19,7 @@ export function startApp(stores: Stores): () => void {
   function handleClockTick(): void {
     viewStore.readClock();
     premiumStore.checkExpiry();
+    bookStore.flush();
   }
 
   const unsubscribe = bookStore.subscribe(({ phase }, previous) => {

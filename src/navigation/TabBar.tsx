@@ -6,6 +6,7 @@ import { memo, useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useIsExportOverdue } from '../features/backup/useIsExportOverdue';
 import type { TabRoutes } from '../features/routes';
+import { useStores } from '../stores/stores';
 import { AppText } from '../ui/components/AppText';
 import { Dot } from '../ui/components/Dot';
 import { Icon, type IconName } from '../ui/components/Icon';
@@ -33,6 +34,7 @@ const Tab = memo(function Tab({
   showsBadge,
   navigation,
 }: TabProps): ReactNode {
+  const { viewStore } = useStores();
   const { colors } = useTheme();
   const color = selected ? 'tabOn' : 'tabOff';
   return (
@@ -41,7 +43,9 @@ const Tab = memo(function Tab({
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={selected}
       aria-label={showsBadge ? `${name}, backup due` : name}
-      onPress={() => navigation.navigate(name)}
+      onPress={() =>
+        selected ? viewStore.resetScroll() : navigation.navigate(name)
+      }
       style={styles.tab}
     >
       <Icon name={ICONS[name][selected ? 0 : 1]} color={color} />

@@ -23,9 +23,12 @@ export interface ViewState {
   today: Day;
   workingDay: Day;
   unit: DayUnit;
-  /** A day inside Home's period, and the calendar's chosen day. Null follows today. */
+  /** A day inside Home's period, and the day that the calendar lists. Null follows today. */
   homeDay: Day | null;
   calendarDay: Day | null;
+  /** True when the user tapped `calendarDay`. Only then does it date a new shift. */
+  isCalendarDayChosen: boolean;
+  scrollResetCount: number;
   jobFilter: JobFilter;
   editorOpen: boolean;
   /** The number of saved shifts whose write has not completed. */
@@ -40,11 +43,16 @@ export interface ViewStore extends StoreApi<ViewState> {
   setJobFilter(jobFilter: JobFilter): void;
   showOnHome(day: Day | null): void;
   stepHome(by: number): void;
-  chooseCalendarDay(day: Day | null): void;
+  /** `day` is today, or the first day of a month or year. */
+  jumpHome(day: Day): void;
+  chooseCalendarDay(day: Day): void;
+  showCalendarDay(day: Day | null): void;
   showCalendarMonth(day: Day): void;
   stepCalendar(by: number): void;
   /** Brings a shift into view on Home and on the calendar. */
   reveal(shift: Pick<Shift, 'date' | 'jobId'>): void;
+  /** Scrolls Home or the calendar back to its totals. */
+  resetScroll(): void;
 }
 
 export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
@@ -57,6 +65,8 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
     unit: 'week',
     homeDay: null,
     calendarDay: null,
+    isCalendarDayChosen: false,
+    scrollResetCount: 0,
     jobFilter: ALL_JOBS,
     editorOpen: false,
     pendingSaveCount: 0,
@@ -77,13 +87,13 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
     });
   }
 
-  function chooseCalendarDay(day: Day | null): void {
-    setState({ calendarDay: day === getState().today ? null : day });
+  function showCalendarDay(day: Day | null): void {
+    setState({ calendarDay: day, isCalendarDayChosen: false });
   }
 
   function showCalendarMonth(day: Day): void {
     const month = calendarPeriod('month', day);
-    chooseCalendarDay(holds(month, getState().today) ? null : month.from);
+    showCalendarDay(holds(month, getState().today) ? null : month.from);
   }
 
   bookStore.subscribe(({ book }) => {
@@ -102,7 +112,11 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
       const currentDays = days();
       // A day selected last night must not become the date of tonight's shift.
       if (currentDays.workingDay !== getState().workingDay)
-        setState({ homeDay: null, calendarDay: null });
+        setState({
+          homeDay: null,
+          calendarDay: null,
+          isCalendarDayChosen: false,
+        });
       setState(currentDays);
     },
     setUnit: unit => setState({ unit }),
@@ -112,20 +126,29 @@ export function createViewStore(clock: Clock, bookStore: BookStore): ViewStore {
       const { homeDay, today, unit } = getState();
       showOnHome(addToDay(homeDay ?? today, by, unit));
     },
-    chooseCalendarDay,
+    jumpHome(day) {
+      const { today, unit } = getState();
+      // The week that holds the 4th is the first one that lies mostly in the month.
+      showOnHome(unit === 'week' && day !== today ? addToDay(day, 3) : day);
+    },
+    chooseCalendarDay: day =>
+      setState({ calendarDay: day, isCalendarDayChosen: true }),
+    showCalendarDay,
     showCalendarMonth,
     stepCalendar: by =>
       showCalendarMonth(
         addToDay(getState().calendarDay ?? getState().today, by, 'month'),
       ),
     reveal({ date, jobId }) {
-      const { today, jobFilter } = getState();
+      const { today, calendarDay, jobFilter } = getState();
       const day = date === today ? null : date;
+      if (date !== calendarDay) showCalendarDay(day);
       setState({
         homeDay: day,
-        calendarDay: day,
         jobFilter: jobFilter === jobId ? jobFilter : ALL_JOBS,
       });
     },
+    resetScroll: () =>
+      setState(view => ({ scrollResetCount: view.scrollResetCount + 1 })),
   };
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { shiftsIn } from '../../src/core/shifts/history';
-import { aBook, aShift } from '../support/records';
+import { aBook, aShift, bar } from '../support/records';
 import {
   pick,
   press,
@@ -32,6 +32,7 @@ test('Save leaves at once, and the toast waits for the write', async () => {
 test.each([
   ['a tap', () => press('Retry')],
   ['resume', resume],
+  ['a timer', () => wait(15_000)],
   ['the next change', () => pressEach('Settings', 'Sunday')],
 ])(
   'a failed write shows a lasting notice and is retried on %s',
@@ -89,4 +90,60 @@ test('a draft exists only while something is changed', async () => {
   await pressEach('Backspace', 'Close');
   expect((await repository.load()).draft).toBeNull();
   expect(screen.queryByLabelText('Undo')).toBeNull();
+});
+
+test('a late write does not replace the Undo of a later delete', async () => {
+  const { repository } = await renderApp({ book: aBook() });
+  const save = jest
+    .spyOn(repository, 'save')
+    .mockRejectedValue(new Error('full'));
+  await pressEach('Add shift', '4', 'Save', /^Thu, Jan 7/, 'Delete', 'Delete');
+  save.mockRestore();
+  await press('Retry');
+  expect(screen.getByText('Shift deleted')).toBeOnTheScreen();
+});
+
+test('a late write shows no toast while the next shift is entered', async () => {
+  const { repository } = await renderApp({ book: aBook() });
+  const save = jest
+    .spyOn(repository, 'save')
+    .mockRejectedValue(new Error('full'));
+  await pressEach('Add shift', '4', 'Save', 'Add shift');
+  save.mockRestore();
+  await press('5');
+  expect(screen.queryByText('Shift saved')).toBeNull();
+});
+
+test('Move offers Undo while its write is failing', async () => {
+  const services = await renderApp({ book: aBook({ shifts: [aShift()] }) });
+  jest.spyOn(services.repository, 'save').mockRejectedValue(new Error('full'));
+  await pressEach(/^Tue, Jan 5/, 'Move to date');
+  await pick(services, '2027-01-06');
+  expect(screen.getByLabelText('Undo')).toBeOnTheScreen();
+});
+
+test('Move to the stored date reverts an unsaved date', async () => {
+  const services = await renderApp({ book: aBook({ shifts: [aShift()] }) });
+  await pressEach(/^Tue, Jan 5/, /^Date/);
+  await pick(services, '2027-01-03');
+  await press('Move to date');
+  await pick(services, '2027-01-05');
+  expect(screen.getByLabelText('Date, Tue, Jan 5')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a predicted type follows the job', ['Add shift'], 'Lunch'],
+  ['a picked type stays', ['Add shift', 'Other'], 'Other'],
+  ['the type of a usual shift stays', [/^Log your usual/], 'Late'],
+  ['a stored type stays', ['Previous', /^Thu, Dec 31/], 'Late'],
+])('on a job change, %s', async (_name, path, expectedType) => {
+  const lateAtBar = { jobId: bar.id, shiftType: 'Late' };
+  const shifts = [
+    aShift({ ...lateAtBar, date: '2026-12-24' }),
+    aShift({ ...lateAtBar, date: '2026-12-31' }),
+    aShift({ shiftType: 'Lunch' }),
+  ];
+  await renderApp({ book: aBook({ shifts }) });
+  await pressEach(...path, 'Bistro');
+  expect(screen.getByLabelText(expectedType)).toBeChecked();
 });

@@ -10,6 +10,7 @@ import { readForm, usesDefaultTipOut } from './readForm';
 import {
   blankForm,
   formOfShift,
+  withJob,
   withText,
   withUsual,
   type AmountField,
@@ -90,6 +91,24 @@ export function startEditing(
     ? formOfShift(stored, findJob(jobs, stored.jobId))
     : newShiftForm(book, target, surroundings);
   return { form, untouched: form, stored, active: 'cashTips', replacing: true };
+}
+
+/** Also predicts the shift type for `jobId`, while nothing else has determined it. */
+export function selectJob(
+  { form, stored }: Editing,
+  jobId: string | null,
+  { history, jobs }: Book,
+): ShiftForm {
+  const nextForm = withJob(form, findJob(jobs, jobId), stored);
+  // `exactHours` is set by times and by a usual shift, which brings its own type.
+  const isTypePredicted =
+    !stored &&
+    !form.shiftTypePicked &&
+    !form.startTime &&
+    form.exactHours === null;
+  return isTypePredicted
+    ? { ...nextForm, shiftType: likelyShiftType(history, jobId, form.date) }
+    : nextForm;
 }
 
 export function isChanged({

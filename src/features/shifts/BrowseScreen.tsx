@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import type { Day } from '../../core/dates/day';
+import { useStores } from '../../stores/stores';
 import { Chip } from '../../ui/components/Chip';
 import { FloatingButton } from '../../ui/components/FloatingButton';
 import { Screen } from '../../ui/components/Screen';
@@ -38,12 +39,17 @@ const AddShiftButton = memo(function AddShiftButton({
 const TodayButton = memo(function TodayButton({
   onShow,
 }: Pick<Props, 'onShow'>): ReactNode {
+  const { viewStore } = useStores();
   return (
     <Chip
+      guardsDoubleTap
       label="Today"
       icon="calendar-today"
       tone="gold"
-      onPress={() => onShow(null)}
+      onPress={() => {
+        onShow(null);
+        viewStore.resetScroll();
+      }}
       style={useTheme().lifted}
     />
   );

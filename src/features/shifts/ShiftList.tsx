@@ -4,6 +4,7 @@ import {
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {
   FlatList,
@@ -26,6 +27,7 @@ interface Props {
   variant?: ShiftRowVariant;
   header?: ReactNode;
   onScroll?(): void;
+  ref?: Ref<FlatList<Shift>>;
 }
 
 // Keyed by index, so that a period change updates the mounted rows instead of remounting them.
@@ -39,6 +41,7 @@ export function ShiftList({
   variant = 'dated',
   header,
   onScroll,
+  ref,
 }: Props): ReactNode {
   const metrics = useRowMetrics();
   const { shifts, offsets, groupsByFirstIndex } = useMemo(
@@ -74,6 +77,7 @@ export function ShiftList({
 
   return (
     <FlatList
+      ref={ref}
       data={shifts}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -1,6 +1,6 @@
-import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { monthOf } from '../../core/dates/day';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { monthOf, type Day } from '../../core/dates/day';
 import { calendarPeriod } from '../../core/dates/period';
 import { shiftsIn } from '../../core/shifts/history';
 import { buildMonthGrid } from '../../core/totals/monthGrid';
@@ -9,6 +9,8 @@ import {
   BrowseScreen,
   FLOATING_CLEARANCE,
 } from '../../features/shifts/BrowseScreen';
+import { useRowMetrics } from '../../features/shifts/rowMetrics';
+import { useScrollReset } from '../../features/shifts/useScrollReset';
 import {
   useBook,
   useStores,
@@ -16,6 +18,10 @@ import {
   useView,
   useWeekStart,
 } from '../../stores/stores';
+import {
+  ScrollArea,
+  type ScrollAreaHandle,
+} from '../../ui/components/ScrollArea';
 import { layout } from '../../ui/layout';
 import { space } from '../../ui/tokens';
 import { DayShifts } from './components/DayShifts';
@@ -30,6 +36,10 @@ export function CalendarScreen(): ReactNode {
   const job = useView(view => view.jobFilter);
   const today = useToday();
   const chosen = useView(view => view.calendarDay) ?? today;
+  const isDayChosen = useView(view => view.isCalendarDayChosen);
+  const { baseHeight: rowHeight } = useRowMetrics();
+  const scrollArea = useRef<ScrollAreaHandle>(null);
+  const dayHeading = useRef<View>(null);
   const firstDay = `${monthOf(chosen)}-01`;
 
   const { shifts, totals, grid } = useMemo(() => {
@@ -42,23 +52,38 @@ export function CalendarScreen(): ReactNode {
     };
   }, [history, firstDay, job, weekStart]);
 
+  useScrollReset(useCallback(() => scrollArea.current?.scrollToTop(), []));
+
+  const handleChoose = useCallback(
+    (day: Day) => {
+      viewStore.chooseCalendarDay(day);
+      // On a short screen the day's shifts start below the viewport.
+      scrollArea.current?.scrollIntoView(
+        dayHeading.current,
+        rowHeight + FLOATING_CLEARANCE,
+      );
+    },
+    [viewStore, rowHeight],
+  );
+
   return (
     <BrowseScreen
       awayFromToday={monthOf(chosen) !== monthOf(today)}
-      selectedDay={chosen === today ? null : chosen}
-      onShow={viewStore.chooseCalendarDay}
+      selectedDay={isDayChosen ? chosen : null}
+      onShow={viewStore.showCalendarDay}
     >
-      <ScrollView>
+      <ScrollArea ref={scrollArea}>
         <View style={[layout.column, styles.content]}>
           <MonthHeader firstDay={firstDay} totals={totals} />
           <JobChips />
-          <MonthCard grid={grid} chosen={chosen} />
+          <MonthCard grid={grid} chosen={chosen} onChoose={handleChoose} />
           <DayShifts
+            headingRef={dayHeading}
             day={chosen}
             shifts={shifts.filter(shift => shift.date === chosen)}
           />
         </View>
-      </ScrollView>
+      </ScrollArea>
     </BrowseScreen>
   );
 }

@@ -7,7 +7,7 @@ import { findShift } from '../../core/shifts/history';
 import type { Shift } from '../../core/shifts/shift';
 import type { ScreenProps } from '../../features/routes';
 import type { Stores } from '../../stores/stores';
-import { hideToast, showToast } from '../../ui/toast/toast';
+import { hideToast, showToast, showToastAfter } from '../../ui/toast/toast';
 import type { Editor } from './hooks/editorContext';
 
 export interface EditorActions {
@@ -41,19 +41,19 @@ export function createEditorActions(
 
   function storeShift(shift: Shift, toastTitle: string): void {
     adjustPendingSaveCount(1);
-    void bookStore.saveShift(shift).then(() => {
-      adjustPendingSaveCount(-1);
-      showToast({ title: toastTitle });
-    });
+    const write = bookStore
+      .saveShift(shift)
+      .then(() => adjustPendingSaveCount(-1));
+    void showToastAfter(write, { title: toastTitle });
     viewStore.reveal(shift);
   }
 
   function moveTo(shift: Shift, date: Day, onUndo?: () => void): void {
     const title = `Moved to ${formatDay(date, 'weekday', viewStore.getState().today)}`;
-    void bookStore
-      .moveShift(shift.id, date)
-      .then(() => showToast({ title, onUndo }));
+    void bookStore.moveShift(shift.id, date);
+    showToast({ title, onUndo });
     viewStore.reveal({ ...shift, date });
+    viewStore.resetScroll();
   }
 
   function discard(): void {
@@ -100,12 +100,16 @@ export function createEditorActions(
           : shiftOfForm(form, stored, clock.now().getTime());
       if (!shift || !finish()) return;
       storeShift(shift, 'Shift saved');
+      // An edit that keeps the date keeps the scroll offset, where its row still is.
+      if (shift.date !== stored?.date) viewStore.resetScroll();
       navigation.goBack();
     },
     move(date) {
       const { stored } = editor.getState();
-      if (stored && date !== stored.date)
-        moveTo(stored, date, () => moveTo(stored, stored.date));
+      if (!stored) return;
+      if (date === stored.date)
+        editor.setState(editing => followMove(editing, stored));
+      else moveTo(stored, date, () => moveTo(stored, stored.date));
     },
     remove() {
       const { stored } = editor.getState();

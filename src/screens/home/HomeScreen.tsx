@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { holds } from '../../core/dates/period';
+import type { Shift } from '../../core/shifts/shift';
 import { BrowseScreen } from '../../features/shifts/BrowseScreen';
 import { ShiftList } from '../../features/shifts/ShiftList';
+import { useScrollReset } from '../../features/shifts/useScrollReset';
 import { useStores, useToday, useView } from '../../stores/stores';
 import { Hero } from '../../ui/components/Hero';
 import { SwipeArea } from '../../ui/components/SwipeArea';
@@ -24,9 +26,22 @@ export function HomeScreen(): ReactNode {
   const current = holds(period, useToday());
   const holdsWorkingDay = useView(view => holds(period, view.workingDay));
   const [touchActivity] = useState(createTouchActivity);
+  const list = useRef<FlatList<Shift>>(null);
+
+  useScrollReset(
+    useCallback(
+      () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+      [],
+    ),
+  );
+
+  function handleSwipe(delta: number): void {
+    viewStore.stepHome(delta);
+    viewStore.resetScroll();
+  }
 
   const header = (
-    <SwipeArea onStep={viewStore.stepHome}>
+    <>
       <Hero>
         <HomeBar />
         <PeriodNet period={period} net={totals.net} comparison={comparison} />
@@ -38,7 +53,7 @@ export function HomeScreen(): ReactNode {
         <AdArea touchActivity={touchActivity} />
         {totals.count === 0 && <NoShifts unit={period.unit} />}
       </View>
-    </SwipeArea>
+    </>
   );
   return (
     <BrowseScreen
@@ -47,18 +62,20 @@ export function HomeScreen(): ReactNode {
       selectedDay={period.unit === 'day' && !current ? period.from : null}
       onShow={viewStore.showOnHome}
     >
-      <View
+      <SwipeArea
         style={layout.fill}
+        onStep={handleSwipe}
         onTouchStart={touchActivity.handleTouchStart}
         onTouchEnd={touchActivity.handleTouchEnd}
         onTouchCancel={touchActivity.handleTouchEnd}
       >
         <ShiftList
+          ref={list}
           groups={groups}
           header={header}
           onScroll={touchActivity.handleScroll}
         />
-      </View>
+      </SwipeArea>
     </BrowseScreen>
   );
 }

@@ -32,6 +32,8 @@ export function SwipeArea({
         const { across, down } = travel(event);
         return Math.abs(across) > Math.max(CLAIM_DISTANCE, 2 * Math.abs(down));
       }}
+      // On Android, returning true keeps an enclosing scroll view from intercepting the swipe.
+      onResponderGrant={() => true}
       onResponderTerminationRequest={() => false}
       onResponderRelease={event => {
         const { across } = travel(event);

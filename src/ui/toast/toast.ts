@@ -13,7 +13,11 @@ export interface ToastContent {
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 
+// Incremented by each show and hide.
+let toastRevision = 0;
+
 export function showToast(content: ToastContent): void {
+  toastRevision++;
   const { title, message, onUndo } = content;
   Toast.show({
     props: content,
@@ -24,11 +28,22 @@ export function showToast(content: ToastContent): void {
   );
 }
 
+/** Shows `content` when `task` resolves, unless a later show or hide has made it stale. */
+export async function showToastAfter(
+  task: Promise<void>,
+  content: ToastContent,
+): Promise<void> {
+  const revision = toastRevision;
+  await task;
+  if (revision === toastRevision) showToast(content);
+}
+
 export function showFailure(error: unknown): void {
   const { title, message } = toFailure(error);
   showToast({ title, message, failed: true });
 }
 
 export function hideToast(): void {
+  toastRevision++;
   Toast.hide();
 }

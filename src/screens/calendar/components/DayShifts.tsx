@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../../core/dates/day';
 import { formatDay } from '../../../core/dates/formatDay';
 import { formatMoney } from '../../../core/money/formatMoney';
@@ -15,29 +15,32 @@ import { RowGroup } from '../../../ui/components/RowGroup';
 import { SectionLabel } from '../../../ui/components/SectionLabel';
 import { Touchable } from '../../../ui/components/Touchable';
 import { layout } from '../../../ui/layout';
+import { space } from '../../../ui/tokens';
 
 const ADD_LABEL = 'Add shift on this day';
 
-export function DayShifts({
-  day,
-  shifts,
-}: {
+interface Props {
   day: Day;
   shifts: readonly Shift[];
-}): ReactNode {
+  headingRef: Ref<View>;
+}
+
+export function DayShifts({ day, shifts, headingRef }: Props): ReactNode {
   const navigation = useStackNavigation();
   const metrics = useRowMetrics();
   const symbol = useSymbol();
   return (
     <>
-      <SectionLabel
-        title={formatDay(day, 'longWeekday')}
-        figure={
-          shifts.length > 0
-            ? formatMoney(totalsOf(shifts).net, symbol)
-            : 'No shifts'
-        }
-      />
+      <View ref={headingRef} collapsable={false}>
+        <SectionLabel
+          title={formatDay(day, 'longWeekday')}
+          figure={
+            shifts.length > 0
+              ? formatMoney(totalsOf(shifts).net, symbol)
+              : 'No shifts'
+          }
+        />
+      </View>
       <RowGroup>
         {shifts.map((shift, index) => (
           <ShiftRow key={index} shift={shift} variant="day" metrics={metrics} />
@@ -58,4 +61,6 @@ export function DayShifts({
   );
 }
 
-const styles = StyleSheet.create({ add: { minHeight: 48 } });
+const styles = StyleSheet.create({
+  add: { minHeight: 48, paddingVertical: space.field },
+});

@@ -45,13 +45,13 @@ const WeekdayNames = memo(function WeekdayNames({
   );
 });
 
-export function MonthCard({
-  grid,
-  chosen,
-}: {
+interface Props {
   grid: MonthGrid;
   chosen: Day;
-}): ReactNode {
+  onChoose(day: Day): void;
+}
+
+export function MonthCard({ grid, chosen, onChoose }: Props): ReactNode {
   const { viewStore } = useStores();
   const { contentWidth } = useViewport();
   const jobs = useBook(book => book.jobs);
@@ -84,7 +84,7 @@ export function MonthCard({
               symbol={symbol}
               isToday={cell.day === today}
               chosen={cell.day === chosen}
-              onChoose={viewStore.chooseCalendarDay}
+              onChoose={onChoose}
             />
           ))}
         </View>

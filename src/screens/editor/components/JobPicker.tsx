@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { withJob } from '../../../core/editor/shiftForm';
-import { findJob } from '../../../core/jobs/job';
+import { selectJob } from '../../../core/editor/editing';
 import { jobOptions, NO_JOB_OPTION } from '../../../features/jobs/useJobFilter';
-import { useBook } from '../../../stores/stores';
+import { useBook, useStores } from '../../../stores/stores';
 import { ChipChoice } from '../../../ui/components/ChipChoice';
 import { useEditForm, useEditing } from '../hooks/editorContext';
 
 export function JobPicker(): ReactNode {
+  const { bookStore } = useStores();
   const editForm = useEditForm();
   const jobs = useBook(book => book.jobs);
   const jobId = useEditing(({ form }) => form.jobId);
@@ -23,7 +23,9 @@ export function JobPicker(): ReactNode {
       options={ownJobId === null ? [...offered, NO_JOB_OPTION] : offered}
       value={jobId}
       onChange={id =>
-        editForm((form, { stored }) => withJob(form, findJob(jobs, id), stored))
+        editForm((_form, editing) =>
+          selectJob(editing, id, bookStore.getState().book),
+        )
       }
     />
   );

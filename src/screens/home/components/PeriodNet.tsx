@@ -66,7 +66,7 @@ export function PeriodNet({ period, net, comparison }: Props): ReactNode {
         <JumpSheet
           to={period.unit === 'year' ? 'year' : 'month'}
           current={period.to}
-          onPick={viewStore.showOnHome}
+          onPick={viewStore.jumpHome}
           onClose={() => setJumping(false)}
         />
       )}
