@@ -35,7 +35,11 @@ test.each([
   ['.*', []],
   ['  ', []],
 ])('the query %j finds %j', (query, expectedIds) => {
-  expect(searchShifts(index, query).map(shift => shift.id)).toEqual(
+  expect(searchShifts(index, query).shifts.map(shift => shift.id)).toEqual(
     expectedIds,
   );
+});
+
+test('the total is the net of the matching shifts only', () => {
+  expect(searchShifts(index, 'party').totalNet).toBe(16_700 + 121_155);
 });

@@ -16,6 +16,11 @@ interface SearchEntry {
 /** Newest first. */
 export type SearchIndex = readonly SearchEntry[];
 
+export interface SearchResult {
+  shifts: Shift[];
+  totalNet: Cents;
+}
+
 type EntryPredicate = (entry: SearchEntry) => boolean;
 
 export function buildSearchIndex(
@@ -56,10 +61,9 @@ function createAmountPredicate(term: string): EntryPredicate {
 }
 
 /** The shifts that match every word of `query` by note, job or amount. An empty query matches none. */
-export function searchShifts(index: SearchIndex, query: string): Shift[] {
+export function searchShifts(index: SearchIndex, query: string): SearchResult {
   const terms = foldText(query).split(/\s+/).filter(Boolean);
-  if (terms.length === 0) return [];
-  let entries = index;
+  let entries = terms.length > 0 ? index : [];
   for (const term of terms) {
     const matchesAmount = createAmountPredicate(term);
     entries = entries.filter(
@@ -69,5 +73,8 @@ export function searchShifts(index: SearchIndex, query: string): Shift[] {
         matchesAmount(entry),
     );
   }
-  return entries.map(entry => entry.shift);
+  return {
+    shifts: entries.map(entry => entry.shift),
+    totalNet: entries.reduce((sum, entry) => sum + entry.net, 0),
+  };
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../core/money/formatMoney';
 import { buildSearchIndex, searchShifts } from '../../core/search/searchShifts';
 import { countOf } from '../../core/text/text';
-import { totalsOf } from '../../core/totals/totals';
 import { ShiftList } from '../../features/shifts/ShiftList';
 import { useBook, useSymbol } from '../../stores/stores';
 import { EmptyState } from '../../ui/components/EmptyState';
@@ -25,7 +24,7 @@ export function SearchScreen(): ReactNode {
     () => (isMounted ? buildSearchIndex(history, jobs) : []),
     [isMounted, history, jobs],
   );
-  const shifts = useMemo(
+  const { shifts, totalNet } = useMemo(
     () => searchShifts(index, deferredQuery ?? ''),
     [index, deferredQuery],
   );
@@ -33,11 +32,11 @@ export function SearchScreen(): ReactNode {
     () => [
       {
         title: countOf(shifts.length, 'shift'),
-        figure: formatMoney(totalsOf(shifts).net, symbol),
+        figure: formatMoney(totalNet, symbol),
         shifts,
       },
     ],
-    [shifts, symbol],
+    [shifts, totalNet, symbol],
   );
 
   const emptyState = deferredQuery?.trim() ? (
