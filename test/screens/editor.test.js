@@ -103,16 +103,22 @@ test('a late write does not replace the Undo of a later delete', async () => {
   expect(screen.getByText('Shift deleted')).toBeOnTheScreen();
 });
 
-test('a late write shows no toast while the next shift is entered', async () => {
-  const { repository } = await renderApp({ book: aBook() });
-  const save = jest
-    .spyOn(repository, 'save')
-    .mockRejectedValue(new Error('full'));
-  await pressEach('Add shift', '4', 'Save', 'Add shift');
-  save.mockRestore();
-  await press('5');
-  expect(screen.queryByText('Shift saved')).toBeNull();
-});
+test.each([
+  ['Shift saved', ['Add shift', '4', 'Save']],
+  ['Job saved', ['Settings', /^Jobs/, /^Bistro/, 'Save', 'Back', 'Home']],
+])(
+  'a late write does not show %j while the next shift is entered',
+  async (toastTitle, path) => {
+    const { repository } = await renderApp({ book: aBook() });
+    const save = jest
+      .spyOn(repository, 'save')
+      .mockRejectedValue(new Error('full'));
+    await pressEach(...path, 'Add shift');
+    save.mockRestore();
+    await press('5');
+    expect(screen.queryByText(toastTitle)).toBeNull();
+  },
+);
 
 test('Move offers Undo while its write is failing', async () => {
   const services = await renderApp({ book: aBook({ shifts: [aShift()] }) });

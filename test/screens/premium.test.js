@@ -96,6 +96,17 @@ describe('goals', () => {
     expect(screen.getByText('Paused · $1,000.00')).toBeOnTheScreen();
   });
 
+  test('a late write does not replace the Undo of a deleted goal', async () => {
+    const repository = await openGoals([aGoal()]);
+    const save = jest
+      .spyOn(repository, 'save')
+      .mockRejectedValue(new Error('full'));
+    await pressEach(/^Edit/, 'Save', /^Edit/, 'Delete goal');
+    save.mockRestore();
+    await press('Retry');
+    expect(screen.getByText('Goal deleted')).toBeOnTheScreen();
+  });
+
   test('a deleted goal returns on Undo', async () => {
     const goal = aGoal();
     const repository = await openGoals([goal]);

@@ -25,7 +25,7 @@ import { RowGroup } from '../../ui/components/RowGroup';
 import { SectionLabel } from '../../ui/components/SectionLabel';
 import { Segmented } from '../../ui/components/Segmented';
 import { SwitchRow } from '../../ui/components/SwitchRow';
-import { showToast } from '../../ui/toast/toast';
+import { showToast, showToastAfter } from '../../ui/toast/toast';
 
 const PERIOD_OPTIONS = GOAL_PERIODS.map(value => ({
   value,
@@ -62,9 +62,7 @@ export function GoalEditorScreen({
     setWasSubmitted(true);
     if (amountError) return;
     const goal = buildGoal(form, storedGoal, clock.now().getTime());
-    void bookStore
-      .saveGoal(goal)
-      .then(() => showToast({ title: 'Goal saved' }));
+    void showToastAfter(bookStore.saveGoal(goal), { title: 'Goal saved' });
     leave();
   }
 

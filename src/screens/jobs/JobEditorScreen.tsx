@@ -9,7 +9,7 @@ import { Button } from '../../ui/components/Button';
 import { Page } from '../../ui/components/Page';
 import { RowGroup } from '../../ui/components/RowGroup';
 import { SwitchRow } from '../../ui/components/SwitchRow';
-import { showToast } from '../../ui/toast/toast';
+import { showToastAfter } from '../../ui/toast/toast';
 import { ColorChoice } from './components/ColorChoice';
 import { DeleteJobSheet } from './components/DeleteJobSheet';
 import { PayPeriodFields } from './components/PayPeriodFields';
@@ -28,7 +28,7 @@ export function JobEditorScreen({
   function saveJob(): void {
     const job = jobForm.submit();
     if (!job) return;
-    void bookStore.saveJob(job).then(() => showToast({ title: 'Job saved' }));
+    void showToastAfter(bookStore.saveJob(job), { title: 'Job saved' });
     leave();
   }
 

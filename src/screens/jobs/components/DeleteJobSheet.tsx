@@ -7,7 +7,7 @@ import { countOf, joinParts } from '../../../core/text/text';
 import { useStores } from '../../../stores/stores';
 import { Button } from '../../../ui/components/Button';
 import { Sheet } from '../../../ui/components/Sheet';
-import { showFailure, showToast } from '../../../ui/toast/toast';
+import { showFailure, showToastAfter } from '../../../ui/toast/toast';
 
 function consequences({ history, goals }: Book, job: Job): string {
   const shiftCount = shiftsIn(history, ALL_TIME, job.id).length;
@@ -40,7 +40,7 @@ export function DeleteJobSheet({ job, onClose, onDone }: Props): ReactNode {
   function finish(work: Promise<void>, title: string): void {
     onClose();
     onDone();
-    work.then(() => showToast({ title }), showFailure);
+    showToastAfter(work, { title }).catch(showFailure);
   }
 
   return (
