@@ -37,7 +37,7 @@ export function CalendarScreen(): ReactNode {
   const today = useToday();
   const chosen = useView(view => view.calendarDay) ?? today;
   const isDayChosen = useView(view => view.isCalendarDayChosen);
-  const { baseHeight: rowHeight } = useRowMetrics();
+  const metrics = useRowMetrics();
   const scrollArea = useRef<ScrollAreaHandle>(null);
   const dayHeading = useRef<View>(null);
   const firstDay = `${monthOf(chosen)}-01`;
@@ -60,10 +60,10 @@ export function CalendarScreen(): ReactNode {
       // On a short screen the day's shifts start below the viewport.
       scrollArea.current?.scrollIntoView(
         dayHeading.current,
-        rowHeight + FLOATING_CLEARANCE,
+        metrics.baseHeight + FLOATING_CLEARANCE,
       );
     },
-    [viewStore, rowHeight],
+    [viewStore, metrics.baseHeight],
   );
 
   return (
@@ -79,6 +79,7 @@ export function CalendarScreen(): ReactNode {
           <MonthCard grid={grid} chosen={chosen} onChoose={handleChoose} />
           <DayShifts
             headingRef={dayHeading}
+            metrics={metrics}
             day={chosen}
             shifts={shifts.filter(shift => shift.date === chosen)}
           />

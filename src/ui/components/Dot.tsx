@@ -4,18 +4,26 @@ import { useTheme } from '../theme';
 
 export const DOT_SIZE = 9;
 
-/** Grey when it is given no colour. */
-export const Dot = memo(function Dot({
-  color,
-}: {
+interface Props {
   color: string | undefined;
-}): ReactNode {
-  const { colors } = useTheme();
+  /** A smaller dot with an outline, which stays visible on a shaded background. */
+  isOutlined?: boolean;
+}
+
+/** Grey when it is given no colour. */
+export const Dot = memo(function Dot({ color, isOutlined }: Props): ReactNode {
+  const { colors, stroke } = useTheme();
   return (
-    <View style={[styles.dot, { backgroundColor: color ?? colors.soft }]} />
+    <View
+      style={[
+        isOutlined ? [styles.outlined, stroke.card] : styles.dot,
+        { backgroundColor: color ?? colors.soft },
+      ]}
+    />
   );
 });
 
 const styles = StyleSheet.create({
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: 5 },
+  outlined: { width: 7, height: 7, borderRadius: 4, borderWidth: 1 },
 });

@@ -10,6 +10,7 @@ import {
 import { countOf, joinParts } from '../../../core/text/text';
 import type { DayCell } from '../../../core/totals/monthGrid';
 import { AppText } from '../../../ui/components/AppText';
+import { Dot } from '../../../ui/components/Dot';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useTheme } from '../../../ui/theme';
 import { radius, type ColorName } from '../../../ui/tokens';
@@ -26,23 +27,6 @@ interface Props {
   chosen: boolean;
   onChoose(day: Day): void;
 }
-
-const JobDot = memo(function JobDot({
-  color,
-}: {
-  color: string | undefined;
-}): ReactNode {
-  const { stroke, colors } = useTheme();
-  return (
-    <View
-      style={[
-        styles.dot,
-        stroke.card,
-        { backgroundColor: color ?? colors.soft },
-      ]}
-    />
-  );
-});
 
 export const CalendarCell = memo(function CalendarCell({
   cell,
@@ -102,7 +86,7 @@ export const CalendarCell = memo(function CalendarCell({
             </AppText>
             <View style={styles.dots}>
               {jobIds.slice(0, MOST_DOTS).map((id, index) => (
-                <JobDot key={index} color={findJob(jobs, id)?.color} />
+                <Dot key={index} isOutlined color={findJob(jobs, id)?.color} />
               ))}
             </View>
           </>
@@ -133,6 +117,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   dots: { flexDirection: 'row', gap: 1, marginTop: 2 },
-  dot: { width: 7, height: 7, borderRadius: 4, borderWidth: 1 },
   ring: { borderWidth: 2, borderRadius: radius.sm + 2 },
 });

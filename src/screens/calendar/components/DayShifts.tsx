@@ -6,7 +6,7 @@ import { formatMoney } from '../../../core/money/formatMoney';
 import type { Shift } from '../../../core/shifts/shift';
 import { totalsOf } from '../../../core/totals/totals';
 import { useStackNavigation } from '../../../features/routes';
-import { useRowMetrics } from '../../../features/shifts/rowMetrics';
+import type { RowMetrics } from '../../../features/shifts/rowMetrics';
 import { ShiftRow } from '../../../features/shifts/ShiftRow';
 import { useSymbol } from '../../../stores/stores';
 import { AppText } from '../../../ui/components/AppText';
@@ -22,12 +22,17 @@ const ADD_LABEL = 'Add shift on this day';
 interface Props {
   day: Day;
   shifts: readonly Shift[];
+  metrics: RowMetrics;
   headingRef: Ref<View>;
 }
 
-export function DayShifts({ day, shifts, headingRef }: Props): ReactNode {
+export function DayShifts({
+  day,
+  shifts,
+  metrics,
+  headingRef,
+}: Props): ReactNode {
   const navigation = useStackNavigation();
-  const metrics = useRowMetrics();
   const symbol = useSymbol();
   return (
     <>
