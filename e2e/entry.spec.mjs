@@ -70,6 +70,7 @@ test.describe('at 390x844 with a status bar and a home bar', () => {
   ];
 
   async function expectInViewport(app, names) {
+    await expect(app.control('Hours')).toHaveValue('6.5');
     await expect(app.text('6 h 30 min')).toBeVisible();
     for (const name of names)
       await expect(app.control(name)).toBeInViewport({ ratio: 0.99 });

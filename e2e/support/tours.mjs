@@ -50,7 +50,9 @@ async function tourEmptyStates(app, visit, switches) {
 async function tourShiftScreens(app, visit, launchOptions) {
   await app.launch({ now: NOW, ...launchOptions });
   await visit('home');
-  await app.tap('Allow ads', 'Year');
+  // Home scrolls to the top. An instant scroll could put Year where it counts as a double tap.
+  await app.tap('Allow ads', 'Home', 'Year');
+  await app.control('Net income, 2026').waitFor();
   await visit('home-year');
   await app.tap('Job filter');
   await visit('job-filter');
